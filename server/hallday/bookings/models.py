@@ -1,0 +1,83 @@
+from datetime import datetime
+from decimal import Decimal
+from typing import Literal
+from uuid import UUID
+
+from sqlalchemy import CheckConstraint, ForeignKey, Index, Text, literal_column, text
+from sqlalchemy.dialects.postgresql import ExcludeConstraint
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from hallday.assignments.models import Assignment
+from hallday.database import SyncedRow, build_deferred_foreign_key
+
+BookingStatus = Literal["pending", "confirmed", "cancelled"]
+PaymentStatus = Literal["unpaid", "deposit_paid", "paid"]
+
+
+class Booking(SyncedRow):
+    __tablename__ = "booking"
+    __table_args__ = (
+        # The second guard against double booking, after the conflict check under the lock.
+        ExcludeConstraint(
+            ("space_id", "="),
+            (text("tstzrange(occupied_start, occupied_end)"), "&&"),
+            where=text("status <> 'cancelled' AND deleted_at IS NULL"),
+            name="ex_booking_no_overlap",
+        ),
+        CheckConstraint(
+            'occupied_start <= start AND start < "end" AND "end" <= occupied_end', name="time_order"
+        ),
+        CheckConstraint("status IN ('pending', 'confirmed', 'cancelled')", name="status"),
+        CheckConstraint(
+            "payment_status IN ('unpaid', 'deposit_paid', 'paid')", name="payment_status"
+        ),
+        Index(None, "workspace_id", "revision"),
+        Index(
+            "ix_booking_range",
+            "workspace_id",
+            text('tstzrange(start, "end")'),
+            postgresql_using="gist",
+        ),
+    )
+
+    space_id: Mapped[UUID] = mapped_column(build_deferred_foreign_key("space.id"), index=True)
+    start: Mapped[datetime]
+    end: Mapped[datetime]
+    setup_minutes: Mapped[int]
+    cleanup_minutes: Mapped[int]
+    # `start` and `end`, widened by the set-up and clean-up time.
+    occupied_start: Mapped[datetime]
+    occupied_end: Mapped[datetime]
+    series_id: Mapped[UUID | None] = mapped_column(index=True)
+
+    client_name: Mapped[str]
+    client_phone: Mapped[str | None]
+    client_email: Mapped[str | None]
+    guest_count: Mapped[int]
+    event_type_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("event_type.id", ondelete="SET NULL"), index=True
+    )
+    notes: Mapped[str]
+
+    status: Mapped[BookingStatus] = mapped_column(Text)
+    payment_status: Mapped[PaymentStatus] = mapped_column(Text)
+    total_price: Mapped[Decimal | None]
+    deposit_amount: Mapped[Decimal | None]
+    deposit_paid_at: Mapped[datetime | None]
+    # All money received, the deposit included. Null when no amount is recorded.
+    paid_amount: Mapped[Decimal | None]
+
+    created_by: Mapped[UUID] = mapped_column(build_deferred_foreign_key("member.id"), index=True)
+    created_at: Mapped[datetime]
+    updated_at: Mapped[datetime]
+    deleted_at: Mapped[datetime | None]
+    # Rises with each direct edit. An indirect change stamps only `revision`.
+    version: Mapped[int]
+
+    assignments: Mapped[list[Assignment]] = relationship(
+        lazy="raise", order_by=Assignment.id, cascade="all, delete-orphan", passive_deletes=True
+    )
+
+
+# A bound 'cancelled' parameter would stop the planner from using the constraint's partial index.
+IS_ACTIVE_BOOKING = (Booking.status != literal_column("'cancelled'")) & Booking.deleted_at.is_(None)

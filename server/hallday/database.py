@@ -1,0 +1,85 @@
+"""The engine, the declarative base and SQL expressions that several features use."""
+
+from datetime import datetime
+from typing import Any, ClassVar
+from uuid import UUID, uuid4
+
+from sqlalchemy import (
+    BigInteger,
+    ColumnElement,
+    DateTime,
+    ForeignKey,
+    MetaData,
+    SQLColumnExpression,
+    Text,
+    func,
+    make_url,
+)
+from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, create_async_engine
+from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column
+
+POOL_SIZE = 10
+POOL_TIMEOUT_SECONDS = 8
+CONNECT_TIMEOUT_SECONDS = 5
+LOCK_TIMEOUT = "5s"
+
+InstantExpression = SQLColumnExpression[datetime] | datetime
+
+
+class Base(DeclarativeBase):
+    metadata = MetaData(
+        naming_convention={
+            "pk": "pk_%(table_name)s",
+            "fk": "fk_%(table_name)s_%(column_0_N_name)s",
+            "ix": "ix_%(table_name)s_%(column_0_N_name)s",
+            "uq": "uq_%(table_name)s_%(column_0_N_name)s",
+            "ck": "ck_%(table_name)s_%(constraint_name)s",
+        }
+    )
+    type_annotation_map: ClassVar[dict[Any, Any]] = {datetime: DateTime(timezone=True), str: Text}
+
+
+class SyncedRow(Base):
+    """Columns of every table that phones cache. `revision` is that of the row's last write."""
+
+    __abstract__ = True
+
+    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4, sort_order=-1)
+    workspace_id: Mapped[UUID] = mapped_column(
+        ForeignKey("workspace.id", ondelete="CASCADE"), sort_order=-1
+    )
+    revision: Mapped[int] = mapped_column(BigInteger, sort_order=-1)
+
+
+def create_engine(database_url: str) -> AsyncEngine:
+    return create_async_engine(
+        make_url(database_url).set(drivername="postgresql+asyncpg"),
+        pool_size=POOL_SIZE,
+        max_overflow=0,
+        pool_timeout=POOL_TIMEOUT_SECONDS,
+        # Bound parameters hold client details, which must not reach a log through an exception.
+        hide_parameters=True,
+        connect_args={
+            "timeout": CONNECT_TIMEOUT_SECONDS,
+            "server_settings": {"lock_timeout": LOCK_TIMEOUT, "jit": "off"},
+        },
+    )
+
+
+def create_session(engine: AsyncEngine) -> AsyncSession:
+    # Without autoflush, an edited booking reaches the exclusion constraint only after
+    # the conflict check has had the chance to name the conflicting item.
+    return AsyncSession(engine, autoflush=False, expire_on_commit=False)
+
+
+def build_overlap_filter(
+    first: tuple[InstantExpression, InstantExpression],
+    second: tuple[InstantExpression, InstantExpression],
+) -> ColumnElement[bool]:
+    """Test two half-open `(start, end)` intervals for overlap, in the form GiST indexes serve."""
+    return func.tstzrange(*first).bool_op("&&")(func.tstzrange(*second))
+
+
+def build_deferred_foreign_key(column: str) -> ForeignKey:
+    """A key checked at commit, so that a workspace's deletion may cascade in any table order."""
+    return ForeignKey(column, deferrable=True, initially="DEFERRED")

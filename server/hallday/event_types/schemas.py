@@ -1,0 +1,5 @@
+from hallday.schemas import SyncedRowResponse
+
+
+class EventTypeResponse(SyncedRowResponse):
+    name: str

@@ -1,0 +1,9 @@
+"""Production entry point: `uvicorn hallday.main:app`."""
+
+from hallday.app import create_app
+from hallday.auth.codes import generate_random_code
+from hallday.mail import SmtpMailer
+from hallday.settings import Settings
+
+settings = Settings()
+app = create_app(settings, SmtpMailer(settings), generate_random_code)

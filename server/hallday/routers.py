@@ -1,0 +1,23 @@
+"""Every router of the API, in the order in which paths are matched."""
+
+from hallday.auth.router import router as auth_router
+from hallday.bookings.router import router as bookings_router
+from hallday.event_types.router import router as event_types_router
+from hallday.health.router import router as health_router
+from hallday.history.router import router as history_router
+from hallday.spaces.router import router as spaces_router
+from hallday.sync.router import router as sync_router
+from hallday.users.router import router as users_router
+from hallday.workspaces.router import router as workspaces_router
+
+ROUTERS = [
+    health_router,
+    sync_router,
+    bookings_router,
+    history_router,
+    spaces_router,
+    event_types_router,
+    workspaces_router,
+    auth_router,
+    users_router,
+]

@@ -1,0 +1,22 @@
+from fastapi import APIRouter
+
+from hallday.auth.dependencies import CurrentUser
+from hallday.dependencies import DatabaseSession
+from hallday.errors import describe_errors
+from hallday.users import service
+from hallday.users.schemas import UserResponse, UserUpdate
+
+router = APIRouter(tags=["users"], responses=describe_errors(401))
+
+
+@router.get("/me")
+async def get_profile(user: CurrentUser, session: DatabaseSession) -> UserResponse:
+    return await service.load_profile(session, user)
+
+
+@router.patch("/me")
+async def update_profile(
+    body: UserUpdate, user: CurrentUser, session: DatabaseSession
+) -> UserResponse:
+    await service.update_user(session, user, body)
+    return await service.load_profile(session, user)
