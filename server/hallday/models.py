@@ -8,6 +8,7 @@ import hallday.event_types.models
 import hallday.history.models
 import hallday.members.models
 import hallday.rate_limits.models
+import hallday.reminders.models
 import hallday.spaces.models
 import hallday.sync.models
 import hallday.users.models

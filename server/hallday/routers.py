@@ -5,6 +5,8 @@ from hallday.bookings.router import router as bookings_router
 from hallday.event_types.router import router as event_types_router
 from hallday.health.router import router as health_router
 from hallday.history.router import router as history_router
+from hallday.reminders.router import account_router as account_reminders_router
+from hallday.reminders.router import router as reminders_router
 from hallday.spaces.router import router as spaces_router
 from hallday.sync.router import router as sync_router
 from hallday.users.router import router as users_router
@@ -15,6 +17,8 @@ ROUTERS = [
     sync_router,
     bookings_router,
     history_router,
+    reminders_router,
+    account_reminders_router,
     spaces_router,
     event_types_router,
     workspaces_router,
