@@ -13,6 +13,8 @@ from hallday.database import SyncedRow, build_deferred_foreign_key
 BookingStatus = Literal["pending", "confirmed", "cancelled"]
 PaymentStatus = Literal["unpaid", "deposit_paid", "paid"]
 
+NO_OVERLAP_CONSTRAINT = "ex_booking_no_overlap"
+
 
 class Booking(SyncedRow):
     __tablename__ = "booking"
@@ -22,7 +24,8 @@ class Booking(SyncedRow):
             ("space_id", "="),
             (text("tstzrange(occupied_start, occupied_end)"), "&&"),
             where=text("status <> 'cancelled' AND deleted_at IS NULL"),
-            name="ex_booking_no_overlap",
+            name=NO_OVERLAP_CONSTRAINT,
+            deferrable=True,
         ),
         CheckConstraint(
             'occupied_start <= start AND start < "end" AND "end" <= occupied_end', name="time_order"
@@ -66,6 +69,8 @@ class Booking(SyncedRow):
     deposit_paid_at: Mapped[datetime | None]
     # All money received, the deposit included. Null when no amount is recorded.
     paid_amount: Mapped[Decimal | None]
+    # While `payment_status` is "paid": the `paid_amount` that an undo brings back.
+    previous_paid_amount: Mapped[Decimal | None]
 
     created_by: Mapped[UUID] = mapped_column(build_deferred_foreign_key("member.id"), index=True)
     created_at: Mapped[datetime]

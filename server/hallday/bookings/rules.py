@@ -3,7 +3,7 @@
 from datetime import datetime, timedelta
 
 from hallday.bookings.models import Booking
-from hallday.errors import InvalidFieldError
+from hallday.errors import InvalidFieldError, VersionMismatchError
 from hallday.fields import format_instant
 from hallday.spaces.models import Space
 
@@ -28,6 +28,11 @@ def check_booking_times(start: datetime, end: datetime) -> None:
             f"end ({format_instant(end)}) must be at most {MAX_DURATION_DAYS} days "
             f"after start ({format_instant(start)})",
         )
+
+
+def check_version(booking: Booking, version: int) -> None:
+    if version != booking.version:
+        raise VersionMismatchError("This booking changed; reload")
 
 
 def check_space_is_bookable(space: Space) -> None:

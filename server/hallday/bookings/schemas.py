@@ -2,12 +2,12 @@ from datetime import datetime
 from decimal import Decimal
 from uuid import UUID
 
-from pydantic import EmailStr
+from pydantic import EmailStr, StrictInt
 
 from hallday.assignments.schemas import AssignmentResponse
 from hallday.bookings.models import BookingStatus, PaymentStatus
 from hallday.fields import GuestCount, Instant, Money, Name, Notes, Phone, TurnaroundMinutes
-from hallday.schemas import RequestModel, SyncedRowResponse
+from hallday.schemas import OMITTED, RequestModel, SyncedRowResponse
 
 
 class BookingCreate(RequestModel):
@@ -26,6 +26,47 @@ class BookingCreate(RequestModel):
     event_type_id: UUID | None = None
     notes: Notes = ""
     total_price: Money | None = None
+
+
+class VersionedRequest(RequestModel):
+    """`version` is that of the booking as the caller last read it."""
+
+    version: StrictInt
+
+
+class BookingDetailsUpdate(VersionedRequest):
+    space_id: UUID = OMITTED
+    start: Instant = OMITTED
+    end: Instant = OMITTED
+    setup_minutes: TurnaroundMinutes = OMITTED
+    cleanup_minutes: TurnaroundMinutes = OMITTED
+    client_name: Name = OMITTED
+    client_phone: Phone | None = OMITTED
+    client_email: EmailStr | None = OMITTED
+    guest_count: GuestCount = OMITTED
+    event_type_id: UUID | None = OMITTED
+    notes: Notes = OMITTED
+    total_price: Money | None = OMITTED
+
+
+class BookingUpdate(BookingDetailsUpdate):
+    """`depositAmount` and `paidAmount` correct a payment that is already recorded."""
+
+    deposit_amount: Money | None = OMITTED
+    paid_amount: Money | None = OMITTED
+
+
+class DepositPayment(VersionedRequest):
+    """`alsoConfirm` confirms a pending booking in the same transaction."""
+
+    deposit_amount: Money | None = None
+    also_confirm: bool = False
+
+
+class FullPayment(VersionedRequest):
+    """`paidAmount` is all money received, the deposit included."""
+
+    paid_amount: Money | None = None
 
 
 class BookingResponse(SyncedRowResponse):

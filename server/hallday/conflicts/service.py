@@ -97,6 +97,9 @@ async def find_conflicts(
 
 
 async def check_no_conflict(context: WorkspaceContext, booking: Booking) -> None:
+    """A cancelled booking occupies no time, so it always passes."""
+    if booking.status == "cancelled":
+        return
     [conflict] = await find_conflicts(context, [booking])
     if conflict is not None:
         raise ScheduleConflictError(conflict)
