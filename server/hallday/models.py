@@ -1,9 +1,11 @@
 """Imports every model, so that `Base.metadata` describes the whole schema."""
 
 import hallday.assignments.models
+import hallday.attachments.models
 import hallday.auth.models
 import hallday.blocks.models
 import hallday.bookings.models
+import hallday.calendar_feeds.models
 import hallday.event_types.models
 import hallday.history.models
 import hallday.members.models

@@ -1,5 +1,6 @@
 """Every router of the API, in the order in which paths are matched."""
 
+from hallday.attachments.router import router as attachments_router
 from hallday.auth.router import router as auth_router
 from hallday.bookings.router import router as bookings_router
 from hallday.event_types.router import router as event_types_router
@@ -24,4 +25,5 @@ ROUTERS = [
     workspaces_router,
     auth_router,
     users_router,
+    attachments_router,
 ]
