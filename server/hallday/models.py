@@ -11,6 +11,7 @@ import hallday.history.models
 import hallday.members.models
 import hallday.rate_limits.models
 import hallday.reminders.models
+import hallday.search.models
 import hallday.spaces.models
 import hallday.sync.models
 import hallday.users.models

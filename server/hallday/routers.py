@@ -1,13 +1,17 @@
 """Every router of the API, in the order in which paths are matched."""
 
+from hallday.activity.router import router as activity_router
 from hallday.attachments.router import router as attachments_router
 from hallday.auth.router import router as auth_router
 from hallday.bookings.router import router as bookings_router
+from hallday.clients.router import router as clients_router
 from hallday.event_types.router import router as event_types_router
 from hallday.health.router import router as health_router
 from hallday.history.router import router as history_router
 from hallday.reminders.router import account_router as account_reminders_router
 from hallday.reminders.router import router as reminders_router
+from hallday.reports.router import router as reports_router
+from hallday.search.router import router as search_router
 from hallday.spaces.router import router as spaces_router
 from hallday.sync.router import router as sync_router
 from hallday.users.router import router as users_router
@@ -16,7 +20,9 @@ from hallday.workspaces.router import router as workspaces_router
 ROUTERS = [
     health_router,
     sync_router,
+    search_router,  # Before /bookings/{bookingId}, which would also match /bookings/search.
     bookings_router,
+    clients_router,
     history_router,
     reminders_router,
     account_reminders_router,
@@ -26,4 +32,6 @@ ROUTERS = [
     auth_router,
     users_router,
     attachments_router,
+    reports_router,
+    activity_router,
 ]

@@ -1,0 +1,40 @@
+"""Columns that PostgreSQL generates on `booking`, and their indexes.
+
+They belong to the table but not to the `Booking` class, so no write path loads or sets them.
+A migration defines the SQL functions `fold_text` and `extract_phone_digits`.
+"""
+
+from sqlalchemy import Column, Computed, Index, Text
+
+from hallday.bookings.models import Booking
+from hallday.database import Base
+
+# Bookings with the same key belong to the same client.
+CLIENT_KEY = Column(
+    "client_key", Text(collation="C"), Computed("fold_text(client_name)"), nullable=False
+)
+SEARCH_TEXT = Column(
+    "search_text",
+    Text(collation="C"),
+    Computed(
+        "fold_text(client_name || ' ' || coalesce(extract_phone_digits(client_phone), '')"
+        " || ' ' || coalesce(client_email, '') || ' ' || notes)"
+    ),
+    nullable=False,
+)
+
+booking_table = Base.metadata.tables[Booking.__tablename__]
+booking_table.append_column(CLIENT_KEY)
+booking_table.append_column(SEARCH_TEXT)
+
+# Serves rare terms. Every search reads the whole pending list, so it is kept small (in kB).
+Index(
+    "ix_booking_search_text",
+    SEARCH_TEXT,
+    postgresql_using="gin",
+    postgresql_ops={"search_text": "gin_trgm_ops"},
+    postgresql_with={"gin_pending_list_limit": 512},
+)
+# Serves common terms, for which a scan in date order soon fills a page.
+Index("ix_booking_workspace_id_start", Booking.workspace_id, Booking.start)
+Index("ix_booking_workspace_id_client_key", Booking.workspace_id, CLIENT_KEY)

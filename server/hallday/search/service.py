@@ -1,0 +1,39 @@
+from datetime import timedelta
+
+from sqlalchemy import ColumnElement, case, select, union_all
+
+from hallday.bookings.models import Booking
+from hallday.bookings.queries import RESPONSE_ROWS, fetch_bookings
+from hallday.bookings.rules import MAX_DURATION_DAYS
+from hallday.bookings.schemas import BookingResponse
+from hallday.paging import Page
+from hallday.workspaces.context import WorkspaceContext
+
+
+async def list_matching_bookings(
+    context: WorkspaceContext, condition: ColumnElement[bool], page: Page
+) -> list[BookingResponse]:
+    """List bookings that have not ended, earliest first, and then past ones, latest first."""
+    is_upcoming = Booking.end > context.now
+    matching_ids = (
+        select(Booking.id)
+        .where(
+            Booking.workspace_id == context.workspace.id, Booking.deleted_at.is_(None), condition
+        )
+        .limit(page.offset + page.limit)
+    )
+    # The bounds on `start` change no result. They let each half scan the index outwards from now.
+    earliest_upcoming_start = context.now - timedelta(days=MAX_DURATION_DAYS)
+    upcoming_ids = matching_ids.where(is_upcoming, Booking.start > earliest_upcoming_start)
+    past_ids = matching_ids.where(~is_upcoming, Booking.start < context.now)
+    nearest_ids = union_all(
+        upcoming_ids.order_by(Booking.start, Booking.id),
+        past_ids.order_by(Booking.start.desc(), Booking.id),
+    )
+    return await fetch_bookings(
+        context,
+        RESPONSE_ROWS.where(Booking.id.in_(nearest_ids))
+        .order_by(case((is_upcoming, Booking.start)).nulls_last(), Booking.start.desc(), Booking.id)
+        .offset(page.offset)
+        .limit(page.limit),
+    )
