@@ -15,6 +15,12 @@ ErrorCode = Literal[
     "schedule_conflict",
     "version_mismatch",
     "invalid_transition",
+    "limit_reached",
+    "last_active_space",
+    "ownership_transfer_required",
+    "invite_not_found",
+    "invite_expired",
+    "invite_used",
     "snapshot_required",
     "payload_too_large",
     "validation_failed",
@@ -89,6 +95,11 @@ class VersionMismatchError(ApiError):
 class InvalidTransitionError(ApiError):
     status_code = 409
     code = "invalid_transition"
+
+
+class LimitReachedError(ApiError):
+    status_code = 409
+    code = "limit_reached"
 
 
 class SnapshotRequiredError(ApiError):

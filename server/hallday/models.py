@@ -8,6 +8,7 @@ import hallday.bookings.models
 import hallday.calendar_feeds.models
 import hallday.event_types.models
 import hallday.history.models
+import hallday.invites.models
 import hallday.members.models
 import hallday.rate_limits.models
 import hallday.reminders.models

@@ -1,6 +1,7 @@
 """Every router of the API, in the order in which paths are matched."""
 
 from hallday.activity.router import router as activity_router
+from hallday.assignments.router import router as assignments_router
 from hallday.attachments.router import router as attachments_router
 from hallday.auth.router import router as auth_router
 from hallday.bookings.router import router as bookings_router
@@ -8,6 +9,8 @@ from hallday.clients.router import router as clients_router
 from hallday.event_types.router import router as event_types_router
 from hallday.health.router import router as health_router
 from hallday.history.router import router as history_router
+from hallday.invites.router import router as invites_router
+from hallday.members.router import router as members_router
 from hallday.reminders.router import account_router as account_reminders_router
 from hallday.reminders.router import router as reminders_router
 from hallday.reports.router import router as reports_router
@@ -15,6 +18,7 @@ from hallday.search.router import router as search_router
 from hallday.spaces.router import router as spaces_router
 from hallday.sync.router import router as sync_router
 from hallday.users.router import router as users_router
+from hallday.workers.router import router as workers_router
 from hallday.workspaces.router import router as workspaces_router
 
 ROUTERS = [
@@ -28,6 +32,10 @@ ROUTERS = [
     account_reminders_router,
     spaces_router,
     event_types_router,
+    workers_router,
+    assignments_router,
+    members_router,
+    invites_router,
     workspaces_router,
     auth_router,
     users_router,

@@ -7,6 +7,8 @@ from sqlalchemy.orm import Mapped, mapped_column
 from hallday.database import SyncedRow
 
 Role = Literal["owner", "manager", "staff"]
+# The owner role changes hands only by a transfer of ownership.
+AssignableRole = Literal["manager", "staff"]
 MemberStatus = Literal["active", "removed"]
 
 

@@ -1,8 +1,13 @@
-from hallday.errors import InvalidFieldError
+from uuid import UUID
+
+from hallday.bookings.models import IS_ACTIVE_BOOKING, Booking
+from hallday.members.permissions import can_administer_workspace, require_permission
+from hallday.spaces.errors import LastActiveSpaceError
 from hallday.spaces.models import Space
-from hallday.spaces.schemas import MAX_SPACE_COUNT, SpaceCreate
+from hallday.spaces.schemas import MAX_SPACE_COUNT, SpaceCreate, SpaceFields, SpaceUpdate
 from hallday.sync.revisions import add_row
-from hallday.workspaces.context import WorkspaceContext, list_rows
+from hallday.workspaces.context import WorkspaceContext, get_row, list_rows
+from hallday.workspaces.rows import check_count_limit, count_rows, find_created_row, update_row
 
 DEFAULT_COLORS = (
     "#5B4BD6",
@@ -20,10 +25,9 @@ async def list_spaces(context: WorkspaceContext) -> list[Space]:
     return sorted(await list_rows(context, Space), key=lambda space: space.sort_index)
 
 
-async def add_spaces(context: WorkspaceContext, new_spaces: list[SpaceCreate]) -> list[Space]:
-    existing_count = len(await list_rows(context, Space))
-    if existing_count + len(new_spaces) > MAX_SPACE_COUNT:
-        raise InvalidFieldError("name", f"A workspace has at most {MAX_SPACE_COUNT} spaces")
+async def add_spaces(context: WorkspaceContext, new_spaces: list[SpaceFields]) -> list[Space]:
+    existing_count = await count_rows(context, Space)
+    check_count_limit(existing_count + len(new_spaces), MAX_SPACE_COUNT, "spaces per workspace")
     spaces = [
         Space(
             **fields.model_dump(exclude={"color"}),
@@ -36,3 +40,34 @@ async def add_spaces(context: WorkspaceContext, new_spaces: list[SpaceCreate]) -
         add_row(context, space)
     await context.session.flush()
     return spaces
+
+
+async def create_space(context: WorkspaceContext, fields: SpaceCreate) -> Space:
+    require_permission(can_administer_workspace(context.member), "add a space")
+    if stored := await find_created_row(context, Space, fields.id):
+        return stored
+    [space] = await add_spaces(context, [fields])
+    return space
+
+
+async def check_other_space_is_active(context: WorkspaceContext, space: Space) -> None:
+    if await count_rows(context, Space, ~Space.archived, Space.id != space.id) == 0:
+        raise LastActiveSpaceError(
+            f"space {space.id} is the last active one and cannot be archived"
+        )
+
+
+async def update_space(context: WorkspaceContext, space_id: UUID, changes: SpaceUpdate) -> Space:
+    require_permission(can_administer_workspace(context.member), "edit a space")
+    space = await get_row(context, Space, space_id)
+    if changes.archived:
+        await check_other_space_is_active(context, space)
+    update_row(context, space, changes)
+    return space
+
+
+async def count_future_bookings(context: WorkspaceContext, space_id: UUID) -> int:
+    space = await get_row(context, Space, space_id)
+    return await count_rows(
+        context, Booking, Booking.space_id == space.id, IS_ACTIVE_BOOKING, Booking.end > context.now
+    )

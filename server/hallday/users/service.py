@@ -8,6 +8,7 @@ from hallday.users.models import User
 from hallday.users.schemas import MembershipResponse, UserResponse, UserUpdate
 from hallday.workspaces.context import lock_workspace
 from hallday.workspaces.models import Workspace
+from hallday.workspaces.rows import apply_changes
 
 
 async def list_memberships(session: AsyncSession, user_id: UUID) -> list[MembershipResponse]:
@@ -46,5 +47,4 @@ async def rename_members(session: AsyncSession, user_id: UUID, display_name: str
 async def update_user(session: AsyncSession, user: User, changes: UserUpdate) -> None:
     if "display_name" in changes.model_fields_set:
         await rename_members(session, user.id, changes.display_name)
-    for field, value in changes.model_dump(exclude_unset=True).items():
-        setattr(user, field, value)
+    apply_changes(user, changes)

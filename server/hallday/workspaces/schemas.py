@@ -6,9 +6,9 @@ from uuid import UUID
 from babel.numbers import is_currency
 from pydantic import AfterValidator, Field
 
-from hallday.fields import Name
-from hallday.schemas import RequestModel, ResponseModel
-from hallday.spaces.schemas import MAX_SPACE_COUNT, SpaceCreate
+from hallday.fields import Name, WallTime
+from hallday.schemas import OMITTED, RequestModel, ResponseModel
+from hallday.spaces.schemas import MAX_SPACE_COUNT, SpaceFields
 
 # The tzdata package lists IANA names only. The system's list adds entries such as "localtime".
 TIME_ZONE_NAMES = frozenset(resources.files("tzdata").joinpath("zones").read_text().split())
@@ -34,7 +34,19 @@ class WorkspaceCreate(RequestModel):
     name: Name
     time_zone: TimeZoneName
     currency: CurrencyCode = "USD"
-    spaces: Annotated[list[SpaceCreate], Field(min_length=1, max_length=MAX_SPACE_COUNT)]
+    spaces: Annotated[list[SpaceFields], Field(min_length=1, max_length=MAX_SPACE_COUNT)]
+
+
+class WorkspaceUpdate(RequestModel):
+    name: Name = OMITTED
+    time_zone: TimeZoneName = OMITTED
+    currency: CurrencyCode = OMITTED
+    opening_time: WallTime = OMITTED
+    closing_time: WallTime = OMITTED
+
+
+class OwnershipTransfer(RequestModel):
+    member_id: UUID
 
 
 class WorkspaceResponse(ResponseModel):
