@@ -4,6 +4,7 @@ from hallday.activity.router import router as activity_router
 from hallday.assignments.router import router as assignments_router
 from hallday.attachments.router import router as attachments_router
 from hallday.auth.router import router as auth_router
+from hallday.blocks.router import router as blocks_router
 from hallday.bookings.router import router as bookings_router
 from hallday.clients.router import router as clients_router
 from hallday.event_types.router import router as event_types_router
@@ -15,8 +16,10 @@ from hallday.reminders.router import account_router as account_reminders_router
 from hallday.reminders.router import router as reminders_router
 from hallday.reports.router import router as reports_router
 from hallday.search.router import router as search_router
+from hallday.series.router import router as series_router
 from hallday.spaces.router import router as spaces_router
 from hallday.sync.router import router as sync_router
+from hallday.turnaround.router import router as turnaround_router
 from hallday.users.router import router as users_router
 from hallday.workers.router import router as workers_router
 from hallday.workspaces.router import router as workspaces_router
@@ -28,6 +31,9 @@ ROUTERS = [
     bookings_router,
     clients_router,
     history_router,
+    blocks_router,
+    series_router,
+    turnaround_router,
     reminders_router,
     account_reminders_router,
     spaces_router,

@@ -51,17 +51,25 @@ async def find_repeated_create(context: WorkspaceContext, booking_id: UUID) -> B
     return booking
 
 
-async def create_booking(context: WorkspaceContext, fields: BookingCreate) -> Booking:
+def require_creation_permissions(context: WorkspaceContext, fields: BookingCreate) -> None:
     require_permission(can_create_booking(context.member), "create a booking")
     if fields.total_price is not None:
         require_permission(can_edit_payments(context.member), "set totalPrice")
+
+
+async def resolve_references(context: WorkspaceContext, fields: BookingCreate) -> Space:
+    """Check that the rows named by `fields` are in the workspace, and return the space."""
+    if fields.event_type_id is not None:
+        await get_referenced_row(context, EventType, fields.event_type_id, "eventTypeId")
+    return await get_referenced_row(context, Space, fields.space_id, "spaceId")
+
+
+async def create_booking(context: WorkspaceContext, fields: BookingCreate) -> Booking:
+    require_creation_permissions(context, fields)
     if fields.id is not None and (stored := await find_repeated_create(context, fields.id)):
         return stored
 
-    space = await get_referenced_row(context, Space, fields.space_id, "spaceId")
-    if fields.event_type_id is not None:
-        await get_referenced_row(context, EventType, fields.event_type_id, "eventTypeId")
-    booking = build_booking(context, fields, space)
+    booking = build_booking(context, fields, await resolve_references(context, fields))
     await check_no_conflict(context, booking)
 
     add_row(context, booking)

@@ -5,13 +5,26 @@ A block conflicts with the event itself; set-up and clean-up time may run into a
 """
 
 from collections.abc import Sequence
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Uuid, any_, bindparam, func, literal, or_, select
+from sqlalchemy import (
+    ARRAY,
+    Select,
+    TableValuedAlias,
+    Uuid,
+    any_,
+    bindparam,
+    func,
+    literal,
+    or_,
+    select,
+    text,
+)
 
 from hallday.blocks.models import Block
 from hallday.blocks.queries import list_blocks
-from hallday.bookings.models import IS_ACTIVE_BOOKING, Booking
+from hallday.bookings.models import IS_ACTIVE_BOOKING, NO_OVERLAP_CONSTRAINT, Booking
 from hallday.bookings.queries import fetch_bookings, select_bookings
 from hallday.conflicts.errors import ScheduleConflictError
 from hallday.conflicts.schemas import BlockConflict, BookingConflict, Conflict
@@ -19,18 +32,21 @@ from hallday.database import build_overlap_filter
 from hallday.workspaces.context import WorkspaceContext
 
 CANDIDATE_COLUMNS = ("id", "space_id", "start", "end", "occupied_start", "occupied_end")
+BLOCK_CANDIDATE_COLUMNS = ("space_id", "start", "end")
 
-# One array parameter per column makes a table of any number of candidates.
-candidate = (
-    func.unnest(
-        *(
-            bindparam(name, type_=ARRAY(Booking.__table__.c[name].type))
-            for name in CANDIDATE_COLUMNS
-        )
+
+def build_candidate_table(column_names: Sequence[str]) -> TableValuedAlias:
+    """One array parameter per column makes a table of any number of candidates."""
+    arrays = (bindparam(name, type_=ARRAY(Booking.__table__.c[name].type)) for name in column_names)
+    return (
+        func.unnest(*arrays)
+        .table_valued(*column_names, with_ordinality="ordinal")
+        .render_derived("candidate")
     )
-    .table_valued(*CANDIDATE_COLUMNS, with_ordinality="ordinal")
-    .render_derived("candidate")
-)
+
+
+candidate = build_candidate_table(CANDIDATE_COLUMNS)
+block_candidate = build_candidate_table(BLOCK_CANDIDATE_COLUMNS)
 
 CONFLICTING_BOOKING_ID = (
     select(Booking.id)
@@ -66,6 +82,25 @@ CONFLICTING_ITEM_IDS = (
     .order_by(candidate.c.ordinal)
 )
 
+BLOCKED_BOOKING_ID = (
+    select(Booking.id)
+    .where(
+        IS_ACTIVE_BOOKING,
+        Booking.workspace_id == bindparam("workspace_id"),
+        or_(block_candidate.c.space_id.is_(None), Booking.space_id == block_candidate.c.space_id),
+        build_overlap_filter(
+            (Booking.start, Booking.end), (block_candidate.c.start, block_candidate.c.end)
+        ),
+    )
+    .order_by(Booking.start, Booking.id)
+    .limit(1)
+    .scalar_subquery()
+)
+
+BLOCKED_BOOKING_IDS = (
+    select(BLOCKED_BOOKING_ID).select_from(block_candidate).order_by(block_candidate.c.ordinal)
+)
+
 
 async def load_conflicts(context: WorkspaceContext, item_ids: set[UUID]) -> dict[UUID, Conflict]:
     if not item_ids:
@@ -81,6 +116,19 @@ async def load_conflicts(context: WorkspaceContext, item_ids: set[UUID]) -> dict
     }
 
 
+async def query_conflicts(
+    context: WorkspaceContext,
+    item_id_query: Select[Any],
+    column_names: Sequence[str],
+    candidates: Sequence[Booking | Block],
+) -> list[Conflict | None]:
+    arrays = {name: [getattr(item, name) for item in candidates] for name in column_names}
+    parameters = {"workspace_id": context.workspace.id, **arrays}
+    item_ids = (await context.session.scalars(item_id_query, parameters)).all()
+    conflicts = await load_conflicts(context, {item_id for item_id in item_ids if item_id})
+    return [conflicts.get(item_id) for item_id in item_ids]
+
+
 async def find_conflicts(
     context: WorkspaceContext, candidates: Sequence[Booking]
 ) -> list[Conflict | None]:
@@ -89,11 +137,14 @@ async def find_conflicts(
     A candidate may be unsaved, or a stored booking with unflushed changes.
     Candidates are not compared with each other.
     """
-    arrays = {name: [getattr(item, name) for item in candidates] for name in CANDIDATE_COLUMNS}
-    parameters = {"workspace_id": context.workspace.id, **arrays}
-    item_ids = (await context.session.scalars(CONFLICTING_ITEM_IDS, parameters)).all()
-    conflicts = await load_conflicts(context, {item_id for item_id in item_ids if item_id})
-    return [conflicts.get(item_id) for item_id in item_ids]
+    return await query_conflicts(context, CONFLICTING_ITEM_IDS, CANDIDATE_COLUMNS, candidates)
+
+
+async def find_block_conflicts(
+    context: WorkspaceContext, blocks: Sequence[Block]
+) -> list[Conflict | None]:
+    """Return, for each block, the earliest booking that it covers, or None."""
+    return await query_conflicts(context, BLOCKED_BOOKING_IDS, BLOCK_CANDIDATE_COLUMNS, blocks)
 
 
 async def check_no_conflict(context: WorkspaceContext, booking: Booking) -> None:
@@ -103,3 +154,8 @@ async def check_no_conflict(context: WorkspaceContext, booking: Booking) -> None
     [conflict] = await find_conflicts(context, [booking])
     if conflict is not None:
         raise ScheduleConflictError(conflict)
+
+
+async def defer_overlap_constraint(context: WorkspaceContext) -> None:
+    """Check the constraint at commit, so that bookings may take over each other's old time."""
+    await context.session.execute(text(f"SET CONSTRAINTS {NO_OVERLAP_CONSTRAINT} DEFERRED"))
