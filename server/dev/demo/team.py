@@ -4,6 +4,8 @@ from dataclasses import dataclass, replace
 from datetime import timedelta
 from uuid import UUID
 
+from sqlalchemy import select
+
 from hallday.assignments.schemas import AssignmentCreate
 from hallday.assignments.service import replace_assignments
 from hallday.bookings.models import IS_ACTIVE_BOOKING, Booking
@@ -75,11 +77,13 @@ async def assign_demo_workers(
             for worker_id, worker in workers_by_id.items()
             if event_type.name in worker.task_by_event_type
         ]
-        has_event_type = Booking.event_type_id == event_type.id
-        for booking in await list_rows(
-            context, Booking, IS_ACTIVE_BOOKING, is_in_period, has_event_type
-        ):
-            await replace_assignments(replace(context, now=booking.updated_at), booking.id, items)
+        rows = await context.session.execute(
+            select(Booking.id, Booking.updated_at).where(
+                Booking.event_type_id == event_type.id, IS_ACTIVE_BOOKING, is_in_period
+            )
+        )
+        for booking_id, updated_at in rows:
+            await replace_assignments(replace(context, now=updated_at), booking_id, items)
 
 
 async def create_demo_team(context: WorkspaceContext) -> None:
