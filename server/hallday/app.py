@@ -15,6 +15,7 @@ from hallday.dependencies import CodeGenerator, Services
 from hallday.error_handlers import register_error_handlers
 from hallday.errors import describe_errors
 from hallday.mail import Mailer
+from hallday.revision_stream.listener import run_listener
 from hallday.routers import ROUTERS
 from hallday.settings import Settings
 
@@ -32,8 +33,9 @@ def create_app(
     engine = create_engine(settings.database_url)
 
     @asynccontextmanager
-    async def manage_lifespan(_app: FastAPI) -> AsyncIterator[None]:
-        yield
+    async def manage_lifespan(_app: FastAPI) -> AsyncIterator[dict[str, object]]:
+        async with run_listener(engine) as subscription_registry:
+            yield {"subscription_registry": subscription_registry}
         await engine.dispose()
 
     app = FastAPI(

@@ -15,6 +15,7 @@ from hallday.members.router import router as members_router
 from hallday.reminders.router import account_router as account_reminders_router
 from hallday.reminders.router import router as reminders_router
 from hallday.reports.router import router as reports_router
+from hallday.revision_stream.router import router as revision_stream_router
 from hallday.search.router import router as search_router
 from hallday.series.router import router as series_router
 from hallday.spaces.router import router as spaces_router
@@ -27,6 +28,7 @@ from hallday.workspaces.router import router as workspaces_router
 ROUTERS = [
     health_router,
     sync_router,
+    revision_stream_router,
     search_router,  # Before /bookings/{bookingId}, which would also match /bookings/search.
     bookings_router,
     clients_router,
