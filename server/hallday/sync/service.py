@@ -5,9 +5,10 @@ between is sent again with the next changes, and applying a change twice is harm
 """
 
 from collections.abc import Sequence
+from uuid import UUID
 
 from dateutil.relativedelta import relativedelta
-from sqlalchemy import select
+from sqlalchemy import func, select
 
 from hallday.blocks.models import Block
 from hallday.blocks.queries import list_blocks, list_blocks_in_range
@@ -24,6 +25,7 @@ from hallday.time_range import TimeRange
 from hallday.wall_time import get_day_start
 from hallday.workers.models import Worker
 from hallday.workspaces.context import WorkspaceContext, list_rows
+from hallday.workspaces.models import Workspace
 
 SNAPSHOT_MONTHS_AHEAD = 24
 MAX_CHANGE_COUNT = 1000
@@ -71,19 +73,31 @@ async def load_snapshot(context: WorkspaceContext) -> SnapshotResponse:
     )
 
 
-async def load_changed_rows(context: WorkspaceContext, since: int) -> RowsByField:
-    limit = MAX_CHANGE_COUNT + 1
-    changed_bookings = select_bookings(context).where(Booking.revision > since).limit(limit)
-    deleted_ids = (
+async def list_deleted_ids(context: WorkspaceContext, since: int, limit: int) -> list[UUID]:
+    """Check `purged_revision` in the same statement, so that no purge hides a deletion."""
+    tombstone_ids = (
         select(Tombstone.id)
         .where(Tombstone.workspace_id == context.workspace.id, Tombstone.revision > since)
         .limit(limit)
     )
+    deleted_ids: list[UUID] | None = await context.session.scalar(
+        select(func.array(tombstone_ids.scalar_subquery())).where(
+            Workspace.id == context.workspace.id, Workspace.purged_revision <= since
+        )
+    )
+    if deleted_ids is None:
+        raise SnapshotRequiredError(f"Deletions after since ({since}) have been erased")
+    return deleted_ids
+
+
+async def load_changed_rows(context: WorkspaceContext, since: int) -> RowsByField:
+    limit = MAX_CHANGE_COUNT + 1
+    changed_bookings = select_bookings(context).where(Booking.revision > since).limit(limit)
     return {
         "bookings": await fetch_bookings(context, changed_bookings),
         "blocks": await list_blocks(context, Block.revision > since, limit=limit),
         **await load_small_tables(context, since),
-        "deleted_ids": (await context.session.scalars(deleted_ids)).all(),
+        "deleted_ids": await list_deleted_ids(context, since, limit),
     }
 
 
