@@ -1,8 +1,4 @@
-from typing import Annotated
-from uuid import UUID
-
-from fastapi import Path
-
+from hallday.spaces.dependencies import SpaceId
 from hallday.turnaround import service
 from hallday.turnaround.schemas import TurnaroundRequest, TurnaroundResponse
 from hallday.workspaces.dependencies import WriteContext, create_workspace_router
@@ -12,7 +8,7 @@ router = create_workspace_router("spaces")
 
 @router.post("/spaces/{spaceId}/apply-turnaround")
 async def apply_turnaround(
-    space_id: Annotated[UUID, Path(alias="spaceId")], body: TurnaroundRequest, context: WriteContext
+    space_id: SpaceId, body: TurnaroundRequest, context: WriteContext
 ) -> TurnaroundResponse:
     """Copy the space's `setupMinutes` and `cleanupMinutes` to its active future bookings.
 
