@@ -1,52 +1,65 @@
-"""Three months of demo bookings around today, created through the booking service."""
+"""The demo calendar, built through the services by the owner and the manager at past times."""
 
-from dataclasses import replace
-from datetime import date, timedelta
-from decimal import Decimal
+from dataclasses import dataclass, replace
+from datetime import date, datetime, timedelta
 from random import Random
+from zoneinfo import ZoneInfo
 
-from dev.demo.events import TODAY_EVENTS, DemoEvent, generate_events
-from hallday.bookings.creation import create_booking
+from dev.demo.blocks import create_demo_blocks
+from dev.demo.events import Step
+from dev.demo.schedule import ScheduledEvent, build_schedule
+from dev.demo.series import create_demo_series
+from dev.demo.steps import create_initial_booking, run_step
 from hallday.bookings.models import Booking
-from hallday.bookings.schemas import BookingCreate
-from hallday.event_types.models import EventType
-from hallday.spaces.models import Space
-from hallday.wall_time import combine_wall_time, convert_to_instant
+from hallday.members.models import Member
+from hallday.wall_time import get_day_start
 from hallday.workspaces.context import WorkspaceContext, list_rows
 
-DAY_OFFSETS = range(-30, 62)
+# How many days a step may precede the event, or today if that is earlier.
+STEP_DAY_OFFSETS = range(1, 60)
+# A booking that is still pending is a recent one.
+PENDING_DAY_OFFSETS = range(1, 10)
+OFFICE_MINUTES = range(9 * 60, 18 * 60)
+SERIES_AGE = timedelta(days=95)
 
 
-async def build_booking_fields(
-    context: WorkspaceContext, event: DemoEvent, local_date: date
-) -> BookingCreate:
-    [space] = await list_rows(context, Space, Space.name == event.space_name)
-    [event_type] = await list_rows(context, EventType, EventType.name == event.event_type_name)
-    local_start = combine_wall_time(local_date, event.start_time)
-    start = convert_to_instant(local_start, context.workspace.zone)
-    mailbox = "".join(letter for letter in event.client_name.lower() if "a" <= letter <= "z")
-    return BookingCreate(
-        space_id=space.id,
-        start=start,
-        end=start + timedelta(hours=event.duration_hours),
-        client_name=event.client_name,
-        client_phone=f"+447700900{Random(event.client_name).randrange(1000):03d}",
-        client_email=f"{mailbox}@example.com",
-        guest_count=event.guest_count,
-        event_type_id=event_type.id,
-        notes=event.notes,
-        total_price=Decimal(event.total_price),
-    )
+@dataclass(frozen=True)
+class TimelineEntry:
+    at: datetime
+    scheduled: ScheduledEvent
+    # None is the creation of the booking.
+    step: Step | None
 
 
-async def create_demo_bookings(context: WorkspaceContext) -> list[Booking]:
+def build_timeline(today: date, zone: ZoneInfo, random: Random) -> list[TimelineEntry]:
+    """Return the steps of all bookings by time, since the activity list is in insertion order."""
+    timeline = []
+    for scheduled in build_schedule(today, random):
+        steps = (None, *scheduled.event.steps)
+        day_offsets = random.sample(
+            STEP_DAY_OFFSETS if scheduled.event.steps else PENDING_DAY_OFFSETS, len(steps)
+        )
+        for step, day_offset in zip(steps, sorted(day_offsets, reverse=True), strict=True):
+            local_date = min(scheduled.date, today) - timedelta(days=day_offset)
+            at = get_day_start(local_date, zone) + timedelta(minutes=random.choice(OFFICE_MINUTES))
+            timeline.append(TimelineEntry(at, scheduled, step))
+    return sorted(timeline, key=lambda entry: entry.at)
+
+
+async def create_demo_bookings(context: WorkspaceContext) -> None:
     random = Random(1)
-    today = context.now.astimezone(context.workspace.zone).date()
-    bookings = []
-    for day_offset in DAY_OFFSETS:
-        local_date = today + timedelta(days=day_offset)
-        for event in generate_events(local_date, random) if day_offset else TODAY_EVENTS:
-            created_at = context.now + timedelta(days=min(day_offset, 0) - random.randint(3, 40))
-            fields = await build_booking_fields(context, event, local_date)
-            bookings.append(await create_booking(replace(context, now=created_at), fields))
-    return bookings
+    zone = context.workspace.zone
+    today = context.now.astimezone(zone).date()
+    [manager] = await list_rows(context, Member, Member.role == "manager")
+    await create_demo_blocks(context, today)
+    await create_demo_series(replace(context, now=context.now - SERIES_AGE), today)
+
+    bookings: dict[ScheduledEvent, Booking] = {}
+    for entry in build_timeline(today, zone, random):
+        step_context = replace(
+            context, now=entry.at, member=random.choice([context.member, manager])
+        )
+        if entry.step is None:
+            bookings[entry.scheduled] = await create_initial_booking(step_context, entry.scheduled)
+        else:
+            await run_step(step_context, bookings[entry.scheduled], entry.step)

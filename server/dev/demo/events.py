@@ -3,6 +3,18 @@
 from dataclasses import dataclass, replace
 from datetime import date
 from random import Random
+from typing import Literal
+
+Step = Literal[
+    "confirm",
+    "pay_deposit",
+    "pay",
+    "add_guests",
+    "start_earlier",
+    "add_extras",
+    "cancel",
+    "delete",
+]
 
 
 @dataclass(frozen=True)
@@ -10,17 +22,29 @@ class DemoEvent:
     space_name: str
     start_time: str
     duration_hours: float
-    event_type_name: str
+    event_type_name: str | None
     guest_count: int
     total_price: int
     client_name: str = ""
     notes: str = ""
+    # What has happened to the booking since its creation, in order.
+    steps: tuple[Step, ...] = ()
 
 
 TODAY_EVENTS = (
-    DemoEvent("Playroom", "10:00", 2, "Birthday", 16, 220, "Hannah Brooks"),
     DemoEvent(
-        "Playroom", "14:00", 2, "Birthday", 24, 260, "Priya Nair", "Arjun turns 6. Nut-free cake."
+        "Playroom", "10:00", 2, "Birthday", 16, 220, "Hannah Brooks", steps=("confirm", "pay")
+    ),
+    DemoEvent(
+        "Playroom",
+        "14:00",
+        2,
+        "Birthday",
+        24,
+        260,
+        "Priya Nair",
+        "Arjun turns 6. Nut-free cake.",
+        steps=("pay_deposit", "add_guests", "pay"),
     ),
     DemoEvent("Garden", "15:00", 2.5, "Anniversary", 45, 900, "Lindqvist family"),
     DemoEvent(
@@ -32,8 +56,21 @@ TODAY_EVENTS = (
         4000,
         "Amara & Tom",
         "Twelve vegan meals. Band arrives at 16:00.",
+        steps=("pay_deposit", "start_earlier", "add_guests"),
     ),
 )
+DISTANT_WEDDING = DemoEvent(
+    "Main Hall",
+    "14:00",
+    10,
+    "Wedding",
+    175,
+    5600,
+    "Elena & Marcus",
+    "Ceremony on the terrace. Menu tasting to be arranged.",
+    steps=("pay_deposit",),
+)
+WEEKLY_CLUB = DemoEvent("Playroom", "09:30", 1.5, None, 14, 45, "Tots club", "Paid by the term.")
 WEEKEND_EVENTS = (
     DemoEvent("Playroom", "10:30", 2, "Birthday", 18, 220, notes="Dinosaur theme."),
     DemoEvent("Playroom", "14:00", 2.5, "Birthday", 26, 280),
