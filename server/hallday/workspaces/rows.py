@@ -25,20 +25,22 @@ async def count_rows(
     return counts.one()
 
 
+async def check_id_is_unused(context: WorkspaceContext, row_id: UUID) -> None:
+    """Tombstones identify rows by id alone, so an id must be unique across all synced tables."""
+    is_in_use = or_(*(exists().where(table.id == row_id) for table in SyncedRow.__subclasses__()))
+    if await context.session.scalar(select(is_in_use)):
+        raise InvalidFieldError("id", f"id ({row_id}) is already in use")
+
+
 async def find_created_row(
     context: WorkspaceContext, model: type[RowT], row_id: UUID | None
 ) -> RowT | None:
-    """Return the row that an earlier try of a create request stored under the client's `row_id`.
-
-    Tombstones identify rows by id alone, so an id that any other synced row has or had is a 422.
-    """
+    """Return the row that an earlier try of a create stored under the client's `row_id`."""
     if row_id is None:
         return None
     if rows := await list_rows(context, model, model.id == row_id):
         return rows[0]
-    is_in_use = or_(*(exists().where(table.id == row_id) for table in SyncedRow.__subclasses__()))
-    if await context.session.scalar(select(is_in_use)):
-        raise InvalidFieldError("id", f"id ({row_id}) is already in use")
+    await check_id_is_unused(context, row_id)
     return None
 
 
