@@ -92,7 +92,8 @@ BLOCKED_BOOKING_ID = (
             (Booking.start, Booking.end), (block_candidate.c.start, block_candidate.c.end)
         ),
     )
-    .order_by(Booking.start, Booking.id)
+    # Ordered by `start` itself, the planner would scan its B-tree index once for each candidate.
+    .order_by(func.tstzrange(Booking.start, Booking.end), Booking.id)
     .limit(1)
     .scalar_subquery()
 )
