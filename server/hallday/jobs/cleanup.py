@@ -5,6 +5,7 @@ from sqlalchemy import delete
 from hallday.attachments.storage import remove_booking_files, sweep_orphan_files
 from hallday.auth.models import SessionToken, SignInCode
 from hallday.bookings.transitions import UNDELETE_PERIOD
+from hallday.invites.cleanup import delete_old_invites
 from hallday.jobs.context import JobContext
 from hallday.rate_limits.models import RateLimitCounter
 from hallday.sync.retention import list_workspaces_to_purge, purge_workspace
@@ -15,6 +16,7 @@ async def delete_expired_rows(context: JobContext) -> None:
         await context.session.execute(delete(model).where(model.expires_at <= context.now))
         # A request locks rows of several of these tables, so one transaction could deadlock.
         await context.session.commit()
+    await delete_old_invites(context.session, context.now)
 
 
 async def erase_deleted_rows(context: JobContext) -> None:

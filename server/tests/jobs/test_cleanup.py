@@ -1,9 +1,11 @@
 import asyncio
+import os
 
 import pytest
 
 from hallday.jobs.cleanup import delete_expired_rows, erase_deleted_rows
 from hallday.sync import service as sync_service
+from tests.support.attachments import create_attachment, list_stored_files
 from tests.support.booking_requests import delete_booking, post_action
 from tests.support.clients import get_error
 from tests.support.factories import (
@@ -13,6 +15,7 @@ from tests.support.factories import (
     list_june_bookings,
     sign_in,
 )
+from tests.support.team import create_invite_code
 
 
 def count_rows(database, table):
@@ -113,3 +116,36 @@ def test_erasure_during_a_changes_request_returns_410(
     response = owner.get("/changes", params={"since": deleted_booking["revision"]})
 
     assert get_error(response) == (410, "snapshot_required")
+
+
+def test_only_old_invites_are_deleted(run_job, owner, database, clock):
+    create_invite_code(owner)
+    clock.advance(days=60)
+    code = create_invite_code(owner)
+
+    run_job(delete_expired_rows)
+
+    assert database.execute("SELECT code FROM invite").fetchall() == [(code,)]
+
+
+def test_erasure_removes_only_the_files_of_erased_bookings(run_job, owner, settings, clock):
+    booking = create_booking(owner)
+    create_attachment(owner, booking)
+    delete_booking(owner, booking)
+    kept_attachment = create_attachment(owner, create_booking(owner))
+    clock.advance(days=31)
+
+    run_job(erase_deleted_rows)
+
+    assert [path.name for path in list_stored_files(settings, owner)] == [kept_attachment["id"]]
+
+
+def test_erasure_removes_a_file_that_has_no_row(run_job, owner, settings, database):
+    create_attachment(owner, create_booking(owner))
+    database.execute("DELETE FROM attachment")
+    [path] = list_stored_files(settings, owner)
+    os.utime(path, (0, 0))
+
+    run_job(erase_deleted_rows)
+
+    assert not path.exists()

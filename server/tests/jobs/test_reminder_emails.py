@@ -9,6 +9,7 @@ from tests.support.clients import read_json
 from tests.support.factories import add_member, create_booking, create_workspace, sign_in
 from tests.support.processes import run_simultaneously
 from tests.support.reminders import DUE_AT, create_reminder, patch_reminder
+from tests.support.team import remove_member
 
 SUBJECT = "Reminder: Chase the deposit"
 
@@ -97,7 +98,7 @@ def test_no_email_is_sent_to_a_removed_member(owner, database, send_emails_after
     staff = add_member(database, owner, "staff")
     set_email_reminders(staff, True)
     create_reminder(staff)
-    database.execute("UPDATE member SET status = 'removed' WHERE role = 'staff'")
+    remove_member(owner, staff)
 
     assert send_emails_after(hours=1) == []
 

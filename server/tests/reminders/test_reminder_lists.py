@@ -2,6 +2,7 @@ from hallday.reminders import queries
 from tests.support.clients import read_json
 from tests.support.factories import add_member, build_instant, create_workspace
 from tests.support.reminders import create_reminder, list_reminders, patch_reminder
+from tests.support.team import remove_member
 
 
 def test_list_is_ordered_by_due_time(owner):
@@ -34,7 +35,7 @@ def test_account_list_omits_a_workspace_from_which_the_caller_was_removed(owner,
     staff = add_member(database, owner, "staff")
     create_reminder(staff)
 
-    database.execute("UPDATE member SET status = 'removed' WHERE id = %s", [staff.member_id])
+    remove_member(owner, staff)
 
     assert read_json(staff.account.get("/me/reminders")) == []
 

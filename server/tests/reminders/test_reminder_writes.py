@@ -5,7 +5,7 @@ import pytest
 
 from hallday.reminders import service
 from tests.support.clients import get_error, get_invalid_fields, read_json
-from tests.support.factories import add_member, create_workspace, get_revision
+from tests.support.factories import add_member, create_booking, create_workspace, get_revision
 from tests.support.processes import run_simultaneously
 from tests.support.reminders import create_reminder, list_reminders, patch_reminder, post_reminder
 
@@ -134,3 +134,20 @@ def test_reopening_past_the_open_limit_is_refused(owner, last_allowed_reminder):
 
 def test_repeated_create_succeeds_at_the_open_limit(owner, last_allowed_reminder):
     assert create_reminder(owner, id=last_allowed_reminder["id"]) == last_allowed_reminder
+
+
+def test_account_deletion_deletes_its_reminders(owner, database):
+    staff = add_member(database, owner, "staff")
+    create_reminder(staff)
+
+    staff.account.delete("/me")
+
+    assert database.execute("SELECT id FROM reminder").fetchall() == []
+
+
+def test_workspace_deletion_deletes_its_reminders(owner, database):
+    create_reminder(owner, bookingId=create_booking(owner)["id"])
+
+    owner.delete("")
+
+    assert database.execute("SELECT id FROM reminder").fetchall() == []

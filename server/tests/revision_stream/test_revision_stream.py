@@ -6,6 +6,7 @@ from hallday.database import POOL_SIZE
 from hallday.revision_stream import protocol
 from hallday.revision_stream.listener import APPLICATION_NAME
 from tests.support.factories import add_member, create_booking, post_booking
+from tests.support.processes import find_free_port, run_server_process
 from tests.support.revision_stream import (
     connect_socket,
     open_stream,
@@ -13,6 +14,7 @@ from tests.support.revision_stream import (
     receive_until_closed,
     send_token,
 )
+from tests.support.team import remove_member
 
 
 @pytest.fixture
@@ -116,24 +118,32 @@ def test_sign_out_closes_with_4401(server, owner):
         assert receive_until_closed(socket).close_code == 4401
 
 
-def test_member_removal_closes_with_4404(server, staff, database):
+def test_member_removal_closes_with_4404(server, owner, staff):
     with open_stream(server, staff) as socket:
-        database.execute("UPDATE member SET status = 'removed' WHERE role = 'staff'")
+        remove_member(owner, staff)
 
         assert receive_until_closed(socket).close_code == 4404
 
 
-def test_member_removal_leaves_the_streams_of_teammates_open(server, owner, staff, database):
+def test_member_removal_leaves_the_streams_of_teammates_open(server, owner, staff):
     with open_stream(server, owner) as socket:
-        database.execute("UPDATE member SET status = 'removed' WHERE role = 'staff'")
+        remove_member(owner, staff)
+        receive_revision(socket)
         booking = create_booking(owner)
 
         assert receive_revision(socket) == booking["revision"]
 
 
-def test_workspace_deletion_closes_with_4404(server, owner, database):
+def test_account_deletion_closes_with_4401(server, staff):
+    with open_stream(server, staff) as socket:
+        staff.account.delete("/me")
+
+        assert receive_until_closed(socket).close_code == 4401
+
+
+def test_workspace_deletion_closes_with_4404(server, owner):
     with open_stream(server, owner) as socket:
-        database.execute("DELETE FROM workspace")
+        owner.delete("")
 
         assert receive_until_closed(socket).close_code == 4404
 
@@ -152,3 +162,14 @@ def test_client_that_sends_no_token_is_closed_with_4408(client, owner, monkeypat
 
     with client.websocket_connect(f"{owner.path_prefix}/revision-stream") as socket:
         assert socket.receive()["code"] == 4408
+
+
+def test_unreachable_database_closes_with_1013(settings, owner):
+    database_url = f"postgresql://127.0.0.1:{find_free_port()}/hallday"
+    with (
+        run_server_process(settings, DATABASE_URL=database_url) as server,
+        connect_socket(server, owner.workspace_id) as socket,
+    ):
+        send_token(socket, owner.token)
+
+        assert receive_until_closed(socket) == ([], 1013)
