@@ -7,6 +7,7 @@ from sqlalchemy import make_url, select
 from sqlalchemy.schema import CreateSchema
 
 from dev.demo.bookings import create_demo_bookings
+from dev.demo.reminders import create_demo_reminders
 from dev.demo.team import create_demo_team
 from dev.demo.venue import create_demo_venue
 from hallday.database import create_engine, create_session
@@ -43,5 +44,6 @@ async def load_demo_data_once(settings: Settings, now: datetime) -> None:
             context = await create_demo_venue(session, now)
             await create_demo_bookings(context)
             await create_demo_team(context)
+            await create_demo_reminders(context)
             await session.commit()
     await engine.dispose()
