@@ -1,0 +1,12 @@
+export const MAX_NAME_LENGTH = 200;
+export const MAX_NOTES_LENGTH = 10_000;
+export const MAX_PHONE_LENGTH = 50;
+export const MAX_GUEST_COUNT = 10_000;
+export const MAX_SPACE_COUNT = 100;
+export const MAX_BOOKING_DAYS = 31;
+export const MAX_BLOCK_DAYS = 366;
+export const MAX_TURNAROUND_MINUTES = 1440;
+export const MIN_DATE = '2000-01-01';
+export const MAX_DATE = '2100-12-31';
+export const TIME_STEP_MINUTES = 15;
+export const CODE_LENGTH = 6;

@@ -1,0 +1,113 @@
+const lightColors = {
+  primary: '#FF8A3C',
+  onPrimary: '#2A1405',
+  primaryText: '#B84400',
+  primaryTint: '#FFF3EB',
+  primarySoft: '#FFE0CC',
+  header: '#FF8A3C',
+  onHeader: '#2A1405',
+  headerControl: '#FFAD76',
+  background: '#FAF8F6',
+  surface: '#FFFFFF',
+  surfaceMuted: '#F1EEEA',
+  border: '#EDE8E2',
+  borderStrong: '#D9D2CA',
+  outline: '#948C84',
+  text: '#1F1B18',
+  textMuted: '#6B6560',
+  onSpaceColor: '#FFFFFF',
+  success: '#2E7D32',
+  successTint: '#E8F5E9',
+  warning: '#8A5A00',
+  warningTint: '#FFF4D6',
+  info: '#1565C0',
+  infoTint: '#E3F2FD',
+  danger: '#C62828',
+  dangerTint: '#FFEBEE',
+};
+
+export type ThemeColors = typeof lightColors;
+export type ColorName = keyof ThemeColors;
+
+const darkColors: ThemeColors = {
+  ...lightColors,
+  primaryText: '#FFA566',
+  primaryTint: '#3A2414',
+  primarySoft: '#55331A',
+  header: '#1F1B18',
+  onHeader: '#F5F1ED',
+  headerControl: '#332D28',
+  background: '#14110F',
+  surface: '#1F1B18',
+  surfaceMuted: '#2A2521',
+  border: '#332D28',
+  borderStrong: '#4A423B',
+  outline: '#81786F',
+  text: '#F5F1ED',
+  textMuted: '#ABA39B',
+  success: '#8FD694',
+  successTint: '#17301A',
+  warning: '#F5C451',
+  warningTint: '#382B0A',
+  info: '#8EC5FF',
+  infoTint: '#12283F',
+  danger: '#FF9C94',
+  dangerTint: '#3D1715',
+};
+
+export type Theme = {isDark: boolean; colors: ThemeColors};
+
+export const LIGHT_THEME: Theme = {isDark: false, colors: lightColors};
+export const DARK_THEME: Theme = {isDark: true, colors: darkColors};
+
+/** Foreground and background pairs, each with a contrast of at least 4.5:1. */
+export const TONES = {
+  primary: {foreground: 'primaryText', background: 'primaryTint'},
+  neutral: {foreground: 'textMuted', background: 'surfaceMuted'},
+  success: {foreground: 'success', background: 'successTint'},
+  warning: {foreground: 'warning', background: 'warningTint'},
+  info: {foreground: 'info', background: 'infoTint'},
+  danger: {foreground: 'danger', background: 'dangerTint'},
+} as const;
+
+export type Tone = keyof typeof TONES;
+
+export const TYPOGRAPHY = {
+  display: {fontSize: 28, lineHeight: 34, fontWeight: '700'},
+  title: {fontSize: 24, lineHeight: 30, fontWeight: '700'},
+  heading: {fontSize: 20, lineHeight: 26, fontWeight: '700'},
+  subheading: {fontSize: 16, lineHeight: 22, fontWeight: '700'},
+  bodyStrong: {fontSize: 16, lineHeight: 22, fontWeight: '500'},
+  body: {fontSize: 16, lineHeight: 22, fontWeight: '400'},
+  label: {fontSize: 14, lineHeight: 20, fontWeight: '500'},
+  detail: {fontSize: 14, lineHeight: 20, fontWeight: '400'},
+  captionStrong: {fontSize: 12, lineHeight: 16, fontWeight: '500'},
+  caption: {fontSize: 12, lineHeight: 16, fontWeight: '400'},
+} as const;
+
+export const SPACING = {xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32} as const;
+export const RADIUS = {
+  tag: 8,
+  field: 12,
+  button: 14,
+  card: 16,
+  sheet: 24,
+  pill: 999,
+} as const;
+
+export const SHADOW = {
+  card: '0 1px 4px rgba(42, 20, 5, 0.06)',
+  floating: '0 6px 16px rgba(42, 20, 5, 0.22)',
+} as const;
+
+export const MIN_TOUCH_SIZE = 44;
+export const MAX_FONT_SCALE = 2;
+export const TAB_BAR_HEIGHT = 62;
+export const WIDE_LAYOUT_MIN_WIDTH = 600;
+
+/** Keeps content in a centred column on wide screens. */
+export const CONTENT_COLUMN = {
+  width: '100%',
+  maxWidth: 640,
+  alignSelf: 'center',
+} as const;
