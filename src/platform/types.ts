@@ -1,0 +1,58 @@
+import type {AsyncStorage} from '@react-native-async-storage/async-storage';
+import type {AxiosAdapter} from 'axios';
+import type {ComponentType} from 'react';
+import type {
+  StyleProp,
+  TextInputProps,
+  TextStyle,
+  ViewStyle,
+} from 'react-native';
+import type {DeviceLocale} from '../domain/locale';
+import type {PhoneEntry} from '../domain/phoneNumbers';
+
+export type Unsubscribe = () => void;
+
+export type KeyValueStorage = Pick<
+  AsyncStorage,
+  'getMany' | 'setMany' | 'removeMany' | 'getAllKeys'
+>;
+
+export type DateTimeWheelProps = {
+  mode: 'date' | 'time';
+  label: string;
+  /** A `LocalDate` or a `LocalTime`, according to `mode`. */
+  value: string;
+  onChange: (value: string) => void;
+  /** Defaults to 15. */
+  minuteStep?: 1 | 15;
+};
+
+export type PhoneInputProps = {
+  entry: PhoneEntry;
+  onChange: (entry: PhoneEntry) => void;
+  textStyle: StyleProp<TextStyle>;
+  inputProps: TextInputProps;
+};
+
+export type GradientProps = {
+  colors: string[];
+  locations?: number[];
+  /** Degrees clockwise from the upward direction: 90 runs from left to right. */
+  angle: number;
+  style?: StyleProp<ViewStyle>;
+};
+
+/** Everything that differs between a phone, the preview and a test. An entry point hands it in. */
+export type PlatformServices = {
+  apiUrl: string;
+  /** Replaces the network transport of the API client. */
+  httpAdapter?: AxiosAdapter;
+  storage: KeyValueStorage;
+  locale: DeviceLocale;
+  subscribeToNetwork: (listener: (isConnected: boolean) => void) => Unsubscribe;
+  /** Opens the share sheet. */
+  shareText: (text: string) => Promise<void>;
+  DateTimeWheel: ComponentType<DateTimeWheelProps>;
+  PhoneInput: ComponentType<PhoneInputProps>;
+  Gradient: ComponentType<GradientProps>;
+};

@@ -1,0 +1,97 @@
+/**
+ * Bookings and blocks are grouped by the UTC month of their start. A query then reads only a few
+ * buckets however large the cache is, and a change rewrites one stored value.
+ */
+import groupBy from 'lodash/groupBy';
+import keyBy from 'lodash/keyBy';
+import mapValues from 'lodash/mapValues';
+import sortBy from 'lodash/sortBy';
+import {
+  DAY_MS,
+  areOverlapping,
+  parseInterval,
+  serializeInstant,
+  type Interval,
+  type IsoInterval,
+} from '../../domain/time/intervals';
+
+export type TimedRow = IsoInterval & {id: string};
+export type Bucket<Row> = Record<string, Row>;
+export type MonthBuckets<Row> = Record<string, Bucket<Row>>;
+
+const getMonthKey = (isoInstant: string): string => isoInstant.slice(0, 7);
+
+export const groupByMonth = <Row extends TimedRow>(
+  rows: Row[],
+): MonthBuckets<Row> =>
+  mapValues(
+    groupBy(rows, row => getMonthKey(row.start)),
+    monthRows => keyBy(monthRows, 'id'),
+  );
+
+export const findRow = <Row>(
+  buckets: MonthBuckets<Row>,
+  id: string,
+): Row | undefined => Object.values(buckets).find(bucket => id in bucket)?.[id];
+
+export const listAllRows = <Row>(buckets: MonthBuckets<Row>): Row[] =>
+  Object.values(buckets).flatMap(bucket => Object.values(bucket));
+
+export const removeRow = <Row>(
+  buckets: MonthBuckets<Row>,
+  id: string,
+): void => {
+  for (const bucket of Object.values(buckets)) {
+    if (id in bucket) {
+      delete bucket[id];
+    }
+  }
+};
+
+export const putRow = <Row extends TimedRow>(
+  buckets: MonthBuckets<Row>,
+  row: Row,
+): void => {
+  removeRow(buckets, row.id);
+  const monthKey = getMonthKey(row.start);
+  buckets[monthKey] ??= {};
+  buckets[monthKey][row.id] = row;
+};
+
+/** The rows that overlap `interval`, by start time. No row is longer than `maxRowDays`. */
+export const listOverlappingRows = <Row extends TimedRow>(
+  buckets: MonthBuckets<Row>,
+  interval: Interval,
+  maxRowDays: number,
+): Row[] => {
+  // One extra day covers a row that a clock change lengthens.
+  const firstMonthKey = getMonthKey(
+    serializeInstant(interval.start - (maxRowDays + 1) * DAY_MS),
+  );
+  const lastMonthKey = getMonthKey(serializeInstant(interval.end));
+  const rows = Object.keys(buckets)
+    .filter(monthKey => firstMonthKey <= monthKey && monthKey <= lastMonthKey)
+    .flatMap(monthKey => Object.values(buckets[monthKey]))
+    .filter(row => areOverlapping(parseInterval(row), interval));
+  return sortBy(rows, 'start', 'id');
+};
+
+/** The earliest row that starts at or after `isoInstant` and satisfies `predicate`. */
+export const findNextRow = <Row extends TimedRow>(
+  buckets: MonthBuckets<Row>,
+  isoInstant: string,
+  predicate: (row: Row) => boolean,
+): Row | undefined => {
+  const monthKeys = Object.keys(buckets).filter(
+    monthKey => monthKey >= getMonthKey(isoInstant),
+  );
+  for (const monthKey of monthKeys.sort()) {
+    const rows = Object.values(buckets[monthKey]).filter(
+      row => row.start >= isoInstant && predicate(row),
+    );
+    if (rows.length > 0) {
+      return sortBy(rows, 'start', 'id')[0];
+    }
+  }
+  return undefined;
+};

@@ -1,0 +1,28 @@
+import {combineSlices, type Action} from '@reduxjs/toolkit';
+import omit from 'lodash/omit';
+import {cacheSlice} from './cache/slice';
+import {deviceSlice} from './device/slice';
+import {sessionSlice} from './session/slice';
+import {syncSlice} from './sync/slice';
+
+const combinedReducer = combineSlices(
+  cacheSlice,
+  deviceSlice,
+  sessionSlice,
+  syncSlice,
+);
+
+export type RootState = ReturnType<typeof combinedReducer>;
+
+const WORKSPACE_SLICE_NAMES: (keyof RootState)[] = ['cache', 'sync'];
+
+/** Resets the workspace's slices in the same action that changes the active workspace. */
+export const rootReducer = (
+  state: RootState | undefined,
+  action: Action,
+): RootState => {
+  const nextState = combinedReducer(state, action);
+  return nextState.session.workspaceId === state?.session.workspaceId
+    ? nextState
+    : combinedReducer(omit(nextState, WORKSPACE_SLICE_NAMES), action);
+};

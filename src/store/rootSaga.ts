@@ -1,0 +1,13 @@
+import {all, call} from 'typed-redux-saga';
+import {watchDevice} from './device/saga';
+import type {Saga} from './effects';
+import {watchSession} from './session/saga';
+import {watchActiveWorkspace} from './sync/saga';
+
+export function* runRootSaga(): Saga {
+  yield* all([
+    call(watchDevice),
+    call(watchSession),
+    call(watchActiveWorkspace),
+  ]);
+}
