@@ -1,0 +1,13 @@
+export const ARTWORK_COLORS = {
+  ink: '#2A1405',
+  white: '#FFFFFF',
+  orange: '#FF8A3C',
+  apricot: '#FFC78F',
+  peach: '#FFE0CC',
+  violet: '#5B4BD6',
+  teal: '#0B7D6E',
+  pink: '#C2317A',
+  lightBackdrop: '#FFF3EB',
+  // Light enough for the ink outlines to show.
+  darkBackdrop: '#8A5B38',
+} as const;

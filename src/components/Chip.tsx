@@ -1,0 +1,72 @@
+import type {LucideIcon} from 'lucide-react-native';
+import {View} from 'react-native';
+import {MIN_TOUCH_SIZE, RADIUS, SPACING} from '../constants/theme';
+import {createThemedStyles} from '../hooks/useTheme';
+import AppText from './AppText';
+import ColorDot from './ColorDot';
+import Icon from './Icon';
+import Touchable from './Touchable';
+
+type ChipProps = {
+  label: string;
+  onPress: () => void;
+  role?: 'button' | 'radio' | 'checkbox';
+  isSelected?: boolean;
+  dotColor?: string;
+  icon?: LucideIcon;
+};
+
+const Chip = ({
+  label,
+  onPress,
+  role = 'button',
+  isSelected = false,
+  dotColor,
+  icon,
+}: ChipProps) => {
+  const styles = useStyles();
+  return (
+    <Touchable
+      role={role}
+      aria-label={label}
+      aria-checked={role === 'button' ? undefined : isSelected}
+      onPress={() => onPress()}
+      style={styles.touchArea}>
+      <View style={[styles.chip, isSelected && styles.selected]}>
+        {dotColor !== undefined && <ColorDot color={dotColor} />}
+        {icon && <Icon icon={icon} size={16} />}
+        <AppText variant="label" numberOfLines={1}>
+          {label}
+        </AppText>
+      </View>
+    </Touchable>
+  );
+};
+
+export default Chip;
+
+const useStyles = createThemedStyles(colors => ({
+  touchArea: {
+    minHeight: MIN_TOUCH_SIZE,
+    maxWidth: 256,
+    justifyContent: 'center',
+    paddingVertical: SPACING.xs,
+  },
+  chip: {
+    minHeight: 36,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: SPACING.md,
+    borderWidth: 1,
+    borderColor: colors.borderStrong,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.surface,
+  },
+  selected: {
+    paddingHorizontal: SPACING.md - 1,
+    borderWidth: 2,
+    borderColor: colors.primary,
+    backgroundColor: colors.primaryTint,
+  },
+}));

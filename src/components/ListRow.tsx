@@ -1,0 +1,85 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type {ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {SPACING, type ColorName} from '../constants/theme';
+import AppText from './AppText';
+import Icon from './Icon';
+import Touchable from './Touchable';
+
+type ListRowProps = {
+  title: string;
+  subtitle?: string;
+  value?: string;
+  titleColor?: ColorName;
+  leading?: ReactNode;
+  /** A row with `onPress` defaults to a chevron; null removes it. */
+  trailing?: ReactNode;
+  onPress?: () => void;
+  isDisabled?: boolean;
+};
+
+const ListRow = ({
+  title,
+  subtitle,
+  value,
+  titleColor = 'text',
+  leading,
+  onPress,
+  trailing = onPress && <Icon icon={ChevronRight} color="textMuted" />,
+  isDisabled = false,
+}: ListRowProps) => {
+  const content = (
+    <>
+      {leading}
+      <View style={styles.texts}>
+        <AppText
+          variant="bodyStrong"
+          color={isDisabled ? 'textMuted' : titleColor}
+          numberOfLines={2}>
+          {title}
+        </AppText>
+        {!!subtitle && (
+          <AppText variant="detail" color="textMuted">
+            {subtitle}
+          </AppText>
+        )}
+      </View>
+      {!!value && (
+        <AppText
+          variant="detail"
+          color="textMuted"
+          isTabular
+          style={styles.value}>
+          {value}
+        </AppText>
+      )}
+      {trailing}
+    </>
+  );
+
+  return onPress ? (
+    <Touchable
+      aria-label={[title, subtitle, value].filter(Boolean).join(', ')}
+      disabled={isDisabled}
+      onPress={() => onPress()}
+      style={styles.row}>
+      {content}
+    </Touchable>
+  ) : (
+    <View style={styles.row}>{content}</View>
+  );
+};
+
+export default ListRow;
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingVertical: SPACING.sm,
+  },
+  texts: {flex: 1, paddingVertical: 2},
+  value: {maxWidth: '40%', textAlign: 'right'},
+});

@@ -1,0 +1,97 @@
+import {useNavigation} from '@react-navigation/native';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import type {ReactNode} from 'react';
+import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {CONTENT_COLUMN, SPACING} from '../constants/theme';
+import {createThemedStyles} from '../hooks/useTheme';
+import AppText from './AppText';
+import IconButton from './IconButton';
+import PinnedFooter from './PinnedFooter';
+
+type StackScreenProps = {
+  title?: string;
+  actions?: ReactNode;
+  /** Pinned above the home bar and the keyboard. */
+  footer?: ReactNode;
+  /** Set when `children` holds its own scrolling list. */
+  hasOwnScrolling?: boolean;
+  children: ReactNode;
+};
+
+/** The frame of a pushed screen. */
+const StackScreen = ({
+  title,
+  actions,
+  footer,
+  hasOwnScrolling = false,
+  children,
+}: StackScreenProps) => {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const navigation = useNavigation();
+  const bottomInset = footer ? 0 : insets.bottom;
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.screen, {paddingTop: insets.top}]}>
+      <View style={styles.header}>
+        <IconButton
+          icon={ChevronLeft}
+          label="Back"
+          onPress={navigation.goBack}
+        />
+        <View style={styles.title}>
+          {title !== undefined && (
+            <AppText
+              role="heading"
+              variant="heading"
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.4}>
+              {title}
+            </AppText>
+          )}
+        </View>
+        {actions}
+      </View>
+      {hasOwnScrolling ? (
+        <View style={[styles.fixedContent, {paddingBottom: bottomInset}]}>
+          {children}
+        </View>
+      ) : (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[
+            styles.scrollContent,
+            {paddingBottom: bottomInset + SPACING.lg},
+          ]}>
+          {children}
+        </ScrollView>
+      )}
+      {footer && <PinnedFooter>{footer}</PinnedFooter>}
+    </KeyboardAvoidingView>
+  );
+};
+
+export default StackScreen;
+
+const useStyles = createThemedStyles(colors => ({
+  screen: {flex: 1, backgroundColor: colors.background},
+  header: {
+    ...CONTENT_COLUMN,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+  },
+  title: {flex: 1, paddingLeft: SPACING.xs},
+  fixedContent: {...CONTENT_COLUMN, flex: 1},
+  scrollContent: {
+    ...CONTENT_COLUMN,
+    flexGrow: 1,
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.xs,
+  },
+}));

@@ -1,0 +1,39 @@
+import {Switch} from 'react-native';
+import {useTheme} from '../hooks/useTheme';
+import ListRow from './ListRow';
+
+type SwitchRowProps = {
+  title: string;
+  subtitle?: string;
+  value: boolean;
+  onChange: (value: boolean) => void;
+  isDisabled?: boolean;
+};
+
+const SwitchRow = ({
+  title,
+  subtitle,
+  value,
+  onChange,
+  isDisabled = false,
+}: SwitchRowProps) => {
+  const {colors} = useTheme();
+  return (
+    <ListRow
+      title={title}
+      subtitle={subtitle}
+      trailing={
+        <Switch
+          accessibilityLabel={title}
+          value={value}
+          onValueChange={onChange}
+          disabled={isDisabled}
+          trackColor={{false: colors.outline, true: colors.primary}}
+          thumbColor={colors.onSpaceColor}
+        />
+      }
+    />
+  );
+};
+
+export default SwitchRow;

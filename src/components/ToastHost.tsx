@@ -1,0 +1,92 @@
+import {View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import Toast, {
+  type ToastConfig,
+  type ToastConfigParams,
+} from 'react-native-toast-message';
+import {RADIUS, SHADOW, SPACING, TAB_BAR_HEIGHT} from '../constants/theme';
+import {createThemedStyles} from '../hooks/useTheme';
+import type {ToastAction} from '../utils/toast';
+import AppText from './AppText';
+import {FLOATING_BUTTON_CLEARANCE} from './FloatingButton';
+import TextButton from './TextButton';
+
+const ToastCard = ({
+  type,
+  text1,
+  isVisible,
+  hide,
+  props: {action},
+}: ToastConfigParams<{action?: ToastAction}>) => {
+  const styles = useStyles();
+  // The library keeps a hidden toast mounted off screen, where a screen reader would still find it.
+  if (!isVisible) {
+    return null;
+  }
+  return (
+    <View style={styles.card}>
+      <View
+        style={[styles.accentBar, type === 'error' && styles.errorAccentBar]}
+      />
+      <AppText variant="bodyStrong" style={styles.message}>
+        {text1}
+      </AppText>
+      {action && (
+        <TextButton
+          label={action.label}
+          onPress={() => {
+            hide();
+            action.onPress();
+          }}
+        />
+      )}
+    </View>
+  );
+};
+
+const TOAST_RENDERERS: ToastConfig = {
+  success: params => <ToastCard {...params} />,
+  error: params => <ToastCard {...params} />,
+};
+
+type ToastHostProps = {position: 'top' | 'bottom'};
+
+/** A toast shows in the host that mounted last, so each modal has its own. */
+const ToastHost = ({position}: ToastHostProps) => {
+  const insets = useSafeAreaInsets();
+  return (
+    <Toast
+      config={TOAST_RENDERERS}
+      position={position}
+      topOffset={insets.top + SPACING.sm}
+      bottomOffset={insets.bottom + TAB_BAR_HEIGHT + FLOATING_BUTTON_CLEARANCE}
+    />
+  );
+};
+
+export default ToastHost;
+
+const useStyles = createThemedStyles(colors => ({
+  card: {
+    width: '92%',
+    maxWidth: 440,
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    borderWidth: 1,
+    borderColor: colors.borderStrong,
+    borderRadius: RADIUS.field,
+    backgroundColor: colors.surface,
+    boxShadow: SHADOW.floating,
+  },
+  accentBar: {
+    width: 5,
+    height: 28,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.primary,
+  },
+  errorAccentBar: {backgroundColor: colors.danger},
+  message: {flex: 1, paddingVertical: SPACING.md},
+}));

@@ -1,0 +1,33 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import {useState} from 'react';
+import {View, type StyleProp, type ViewStyle} from 'react-native';
+import OptionSheet, {type OptionListProps} from './OptionSheet';
+import PickerField from './PickerField';
+
+export type SelectFieldProps = OptionListProps & {
+  isDisabled?: boolean;
+  style?: StyleProp<ViewStyle>;
+};
+
+const SelectField = ({isDisabled, style, ...listProps}: SelectFieldProps) => {
+  const [isOpen, setIsOpen] = useState(false);
+  const {label, options, value} = listProps;
+  return (
+    <View style={style}>
+      <PickerField
+        label={label}
+        valueText={
+          options.find(option => option.value === value)?.label ?? value
+        }
+        icon={ChevronDown}
+        isDisabled={isDisabled}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <OptionSheet {...listProps} onClose={() => setIsOpen(false)} />
+      )}
+    </View>
+  );
+};
+
+export default SelectField;

@@ -1,0 +1,78 @@
+import type {ReactNode} from 'react';
+import {KeyboardAvoidingView, StyleSheet} from 'react-native';
+import Modal from 'react-native-modal';
+import {
+  useSafeAreaFrame,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
+import {SPACING} from '../../constants/theme';
+import type {Overlay} from '../../hooks/useOverlay';
+import ToastHost from '../ToastHost';
+
+const ENTER_DURATION_MS = 240;
+const EXIT_DURATION_MS = 180;
+
+const ANIMATIONS = {
+  bottom: {animationIn: 'slideInUp', animationOut: 'slideOutDown'},
+  center: {animationIn: 'fadeIn', animationOut: 'fadeOut'},
+} as const;
+
+type ModalLayerProps = {
+  overlay: Overlay;
+  position: keyof typeof ANIMATIONS;
+  /** A tap on the backdrop, Android's back button, or VoiceOver's escape gesture. */
+  onDismiss: () => void;
+  children: ReactNode;
+};
+
+/** The only module that imports react-native-modal. */
+const ModalLayer = ({
+  overlay,
+  position,
+  onDismiss,
+  children,
+}: ModalLayerProps) => {
+  const frame = useSafeAreaFrame();
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal
+      isVisible={overlay.isVisible}
+      onModalHide={overlay.handleHidden}
+      onBackdropPress={() => onDismiss()}
+      onBackButtonPress={() => onDismiss()}
+      {...ANIMATIONS[position]}
+      animationInTiming={ENTER_DURATION_MS}
+      animationOutTiming={EXIT_DURATION_MS}
+      backdropTransitionInTiming={ENTER_DURATION_MS}
+      backdropTransitionOutTiming={EXIT_DURATION_MS}
+      backdropOpacity={0.5}
+      deviceWidth={frame.width}
+      deviceHeight={frame.height}
+      statusBarTranslucent
+      style={styles.modal}>
+      {/* The library's `avoidKeyboard` does nothing on Android, where edge-to-edge needs it too. */}
+      <KeyboardAvoidingView
+        behavior="padding"
+        onAccessibilityEscape={() => onDismiss()}
+        style={[
+          styles.layer,
+          styles[position],
+          !overlay.isVisible && styles.closing,
+          {paddingTop: insets.top + SPACING.md},
+        ]}>
+        {children}
+      </KeyboardAvoidingView>
+      <ToastHost position="top" />
+    </Modal>
+  );
+};
+
+export default ModalLayer;
+
+const styles = StyleSheet.create({
+  modal: {margin: 0},
+  layer: {flex: 1, pointerEvents: 'box-none'},
+  closing: {pointerEvents: 'none'},
+  bottom: {justifyContent: 'flex-end'},
+  center: {justifyContent: 'center', paddingHorizontal: SPACING.xl},
+});
