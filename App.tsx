@@ -1,0 +1,35 @@
+import {ErrorBoundary} from 'react-error-boundary';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {SafeAreaProvider} from 'react-native-safe-area-context';
+import {Provider} from 'react-redux';
+import ToastHost from './src/components/ToastHost';
+import RootNavigator from './src/navigation/RootNavigator';
+import {PlatformContext} from './src/platform/PlatformContext';
+import type {PlatformServices} from './src/platform/types';
+import CrashScreen from './src/screens/Common/CrashScreen';
+import FormatterProvider from './src/screens/Common/FormatterProvider';
+import type {AppStore} from './src/store/createAppStore';
+
+type AppProps = {
+  services: PlatformServices;
+  store: AppStore;
+};
+
+const App = ({services, store}: AppProps) => (
+  <GestureHandlerRootView>
+    <SafeAreaProvider>
+      <PlatformContext value={services}>
+        <Provider store={store}>
+          <ErrorBoundary FallbackComponent={CrashScreen}>
+            <FormatterProvider>
+              <RootNavigator />
+            </FormatterProvider>
+          </ErrorBoundary>
+          <ToastHost position="bottom" />
+        </Provider>
+      </PlatformContext>
+    </SafeAreaProvider>
+  </GestureHandlerRootView>
+);
+
+export default App;

@@ -1,0 +1,29 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import type {PlatformServices} from '../../src/platform/types';
+import {showToast} from '../../src/utils/toast';
+import PlainPhoneInput from '../PlainPhoneInput';
+import BrowserDateTimeWheel from './BrowserDateTimeWheel';
+import BrowserGradient from './BrowserGradient';
+import {getBrowserLocale} from './browserLocale';
+
+const subscribeToNetwork: PlatformServices['subscribeToNetwork'] = listener => {
+  const controller = new AbortController();
+  window.addEventListener('online', () => listener(true), {
+    signal: controller.signal,
+  });
+  window.addEventListener('offline', () => listener(false), {
+    signal: controller.signal,
+  });
+  return () => controller.abort();
+};
+
+export const createPreviewServices = (): PlatformServices => ({
+  apiUrl: import.meta.env.VITE_API_URL ?? 'http://127.0.0.1:8000',
+  storage: AsyncStorage,
+  locale: getBrowserLocale(),
+  subscribeToNetwork,
+  shareText: async text => showToast(`Shared: ${text}`),
+  DateTimeWheel: BrowserDateTimeWheel,
+  PhoneInput: PlainPhoneInput,
+  Gradient: BrowserGradient,
+});

@@ -1,0 +1,27 @@
+import {
+  createBottomTabNavigator,
+  type BottomTabBarProps,
+} from '@react-navigation/bottom-tabs';
+import {useDispatch} from 'react-redux';
+import TodayScreen from '../screens/Today/TodayScreen';
+import {syncRequested} from '../store/sync/slice';
+import TabBar from './TabBar';
+import type {TabParamList} from './types';
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+const renderTabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
+
+const TabNavigator = () => {
+  const dispatch = useDispatch();
+  return (
+    <Tab.Navigator
+      tabBar={renderTabBar}
+      screenOptions={{headerShown: false}}
+      screenListeners={{focus: () => dispatch(syncRequested())}}>
+      <Tab.Screen name="Today" component={TodayScreen} />
+    </Tab.Navigator>
+  );
+};
+
+export default TabNavigator;

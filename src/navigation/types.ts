@@ -1,0 +1,30 @@
+import type {NavigatorScreenParams} from '@react-navigation/native';
+import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+
+export type TabParamList = {
+  Today: undefined;
+  Calendar: undefined;
+  Reminders: undefined;
+  Settings: undefined;
+};
+
+export type StackParamList = {
+  Email: undefined;
+  Code: {email: string};
+  Name: undefined;
+  GetStarted: undefined;
+  CreateWorkspace: undefined;
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  BookingDetail: {bookingId: string};
+  Search: undefined;
+  ClientBookings: {bookingId: string};
+};
+
+export type ScreenProps<Name extends keyof StackParamList> =
+  NativeStackScreenProps<StackParamList, Name>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends StackParamList {}
+  }
+}

@@ -1,0 +1,44 @@
+import Plus from 'lucide-react-native/icons/plus';
+import {StyleSheet, View} from 'react-native';
+import AppText from '../../components/AppText';
+import Button from '../../components/Button';
+import {SPACING} from '../../constants/theme';
+import {canCreateBooking} from '../../domain/permissions';
+import {useWorkspace} from '../../hooks/useWorkspace';
+import {selectIsOffline} from '../../store/device/selectors';
+import {useAppSelector} from '../../store/hooks';
+
+type TodayActionsProps = {onQuickBooking: () => void};
+
+const TodayActions = ({onQuickBooking}: TodayActionsProps) => {
+  const canBook = canCreateBooking(useWorkspace().member);
+  const isOffline = useAppSelector(selectIsOffline);
+  return (
+    <View style={styles.container}>
+      <View style={styles.buttons}>
+        {canBook && (
+          <Button
+            label="Quick Booking"
+            icon={Plus}
+            onPress={onQuickBooking}
+            isDisabled={isOffline}
+            style={styles.button}
+          />
+        )}
+      </View>
+      {canBook && isOffline && (
+        <AppText variant="detail" color="textMuted" isCentered>
+          Booking needs a connection.
+        </AppText>
+      )}
+    </View>
+  );
+};
+
+export default TodayActions;
+
+const styles = StyleSheet.create({
+  container: {gap: SPACING.sm},
+  buttons: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md},
+  button: {flexGrow: 1},
+});

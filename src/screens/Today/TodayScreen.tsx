@@ -1,0 +1,65 @@
+import {useState} from 'react';
+import {ScrollView, StyleSheet} from 'react-native';
+import TabHeader from '../../components/TabHeader';
+import {CONTENT_COLUMN, SPACING} from '../../constants/theme';
+import {isActiveBooking} from '../../domain/conflicts';
+import {getDayInterval} from '../../domain/time/zonedTime';
+import {useFormatter} from '../../hooks/useFormatter';
+import {useSchedule} from '../../hooks/useSchedule';
+import {useWorkspace} from '../../hooks/useWorkspace';
+import {selectToday} from '../../store/cache/selectors';
+import {useAppSelector} from '../../store/hooks';
+import QuickBookingSheet from '../BookingForm/QuickBookingSheet';
+import OfflineBanner from '../Common/OfflineBanner';
+import SyncRefreshControl from '../Common/SyncRefreshControl';
+import EmptyToday from './EmptyToday';
+import StatusCounts from './StatusCounts';
+import TodayActions from './TodayActions';
+import TodayEvents from './TodayEvents';
+
+const TodayScreen = () => {
+  const {workspace} = useWorkspace();
+  const {formatDate} = useFormatter();
+  const today = useAppSelector(selectToday);
+  const {schedule} = useSchedule(getDayInterval(today, workspace.timeZone));
+  const [isQuickBookingOpen, setIsQuickBookingOpen] = useState(false);
+  const bookings = schedule.bookings.filter(isActiveBooking);
+  const actions = (
+    <TodayActions onQuickBooking={() => setIsQuickBookingOpen(true)} />
+  );
+
+  return (
+    <>
+      <TabHeader overline={workspace.name} title={formatDate(today, 'long')}>
+        <StatusCounts bookings={bookings} />
+      </TabHeader>
+      <ScrollView
+        refreshControl={<SyncRefreshControl />}
+        contentContainerStyle={styles.content}>
+        <OfflineBanner />
+        {bookings.length === 0 ? (
+          <EmptyToday>{actions}</EmptyToday>
+        ) : (
+          <>
+            {actions}
+            <TodayEvents bookings={bookings} />
+          </>
+        )}
+      </ScrollView>
+      {isQuickBookingOpen && (
+        <QuickBookingSheet onClose={() => setIsQuickBookingOpen(false)} />
+      )}
+    </>
+  );
+};
+
+export default TodayScreen;
+
+const styles = StyleSheet.create({
+  content: {
+    ...CONTENT_COLUMN,
+    flexGrow: 1,
+    gap: SPACING.md,
+    padding: SPACING.lg,
+  },
+});
