@@ -1,0 +1,31 @@
+import {generateEmail} from '../../dev/apiFixtures';
+import {DEV_CODE} from '../../dev/testLogins';
+import {openApp} from '../support/app';
+import {pressButton, typeText} from '../support/interactions';
+import {test} from './capture';
+
+test('sign-in and onboarding', async ({page, captureScreen}) => {
+  await openApp(page);
+  await typeText(page, 'Email', generateEmail());
+  await captureScreen('sign-in-email');
+  await pressButton(page, 'Email me a code');
+  await typeText(page, '6-digit code', '482');
+  await captureScreen('sign-in-code');
+  await typeText(page, '6-digit code', '482000');
+  await page.getByRole('alert').waitFor();
+  await captureScreen('sign-in-code-error');
+  await typeText(page, '6-digit code', DEV_CODE);
+  await typeText(page, 'Your name', 'Jo Osei');
+  await captureScreen('sign-in-name');
+  await pressButton(page, 'Continue');
+  await page.getByText('Create a workspace').waitFor();
+  await captureScreen('onboarding-start');
+  await pressButton(page, /^Create a workspace/);
+  await typeText(page, 'Business name', 'Sunny Hall');
+  await typeText(page, 'Space name', 'Main Hall');
+  await pressButton(page, 'Add another space');
+  await pressButton(page, 'Create workspace');
+  await captureScreen('onboarding-workspace');
+  await pressButton(page, /^Time zone/);
+  await captureScreen('onboarding-time-zone');
+});

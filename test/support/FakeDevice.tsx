@@ -1,0 +1,64 @@
+import {AppState, TextInput, View, type AppStateStatus} from 'react-native';
+import PlainPhoneInput from '../../dev/PlainPhoneInput';
+import type {DeviceLocale} from '../../src/domain/locale';
+import type {
+  DateTimeWheelProps,
+  PlatformServices,
+} from '../../src/platform/types';
+import type {FakeServer} from '../fakeServer/FakeServer';
+import {UK_LOCALE} from './factories';
+import {FakeStorage} from './FakeStorage';
+
+const FakeDateTimeWheel = ({label, value, onChange}: DateTimeWheelProps) => (
+  <TextInput
+    aria-label={`${label} picker`}
+    value={value}
+    onChangeText={onChange}
+  />
+);
+
+/** The phone under test. It keeps its storage from one launch of the app to the next. */
+export class FakeDevice {
+  storage = new FakeStorage();
+  locale: DeviceLocale = UK_LOCALE;
+  sharedTexts: string[] = [];
+  private networkListeners = new Set<(isConnected: boolean) => void>();
+  private appStateListeners = new Set<(status: AppStateStatus) => void>();
+
+  constructor(private server: FakeServer) {
+    jest
+      .mocked(AppState.addEventListener)
+      .mockImplementation((_type, listener) => {
+        this.appStateListeners.add(listener);
+        return {remove: () => this.appStateListeners.delete(listener)};
+      });
+  }
+
+  setNetworkConnected(isConnected: boolean) {
+    this.server.isReachable = isConnected;
+    this.networkListeners.forEach(listener => listener(isConnected));
+  }
+
+  setAppState(status: AppStateStatus) {
+    this.appStateListeners.forEach(listener => listener(status));
+  }
+
+  createServices(): PlatformServices {
+    return {
+      apiUrl: 'http://localhost',
+      httpAdapter: this.server.adapter,
+      storage: this.storage,
+      locale: this.locale,
+      subscribeToNetwork: listener => {
+        this.networkListeners.add(listener);
+        return () => this.networkListeners.delete(listener);
+      },
+      shareText: async text => {
+        this.sharedTexts.push(text);
+      },
+      DateTimeWheel: FakeDateTimeWheel,
+      PhoneInput: PlainPhoneInput,
+      Gradient: ({style}) => <View style={style} />,
+    };
+  }
+}

@@ -1,0 +1,38 @@
+/** Launches the whole app, with its real store and sagas, on a fake device. */
+import {act, render} from '@testing-library/react-native';
+import App from '../../App';
+import {createAppStore} from '../../src/store/createAppStore';
+import type {FakeDevice} from './FakeDevice';
+import {createVenue, type VenueOptions} from './venue';
+
+let quitRunningApp: (() => void) | undefined;
+
+const quitApp = () => {
+  quitRunningApp?.();
+  quitRunningApp = undefined;
+};
+
+afterEach(quitApp);
+
+export const advanceTime = (durationMs: number) =>
+  act(() => jest.advanceTimersByTimeAsync(durationMs));
+
+/** Launching again on the same `device` is a restart. */
+export const launchApp = async (device: FakeDevice) => {
+  quitApp();
+  const services = device.createServices();
+  const store = createAppStore(services);
+  const {unmount} = render(<App services={services} store={store} />);
+  quitRunningApp = () => {
+    unmount();
+    store.stopSagas();
+  };
+  await advanceTime(0);
+  return store;
+};
+
+/** Opens the app on Today, signed in to a new fake workspace. */
+export const launchSignedInApp = async (options?: VenueOptions) => {
+  const venue = createVenue(options);
+  return {...venue, store: await launchApp(venue.device)};
+};
