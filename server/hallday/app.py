@@ -1,5 +1,6 @@
 """Assembles the application from the services that an entry point hands in."""
 
+import logging
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -9,6 +10,7 @@ from fastapi.routing import APIRoute
 from pydantic.alias_generators import to_camel
 
 from hallday.body_limit import BodyLimitMiddleware
+from hallday.calendar_feeds.tokens import redact_feed_token
 from hallday.clock import Clock, get_system_time
 from hallday.database import create_engine
 from hallday.dependencies import CodeGenerator, Services
@@ -59,6 +61,7 @@ def create_app(
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(GZipMiddleware, minimum_size=2048, compresslevel=3)
     register_error_handlers(app)
+    logging.getLogger("uvicorn.access").addFilter(redact_feed_token)
     for router in ROUTERS:
         app.include_router(router)
     return app

@@ -45,8 +45,8 @@ async def handle_http_error(_request: Request, error: HTTPException) -> Response
 
 def build_field_error(detail: Mapping[str, Any]) -> FieldError:
     source, *path = detail["loc"]
-    # For malformed JSON, `path` is a character offset and names no field.
-    field = ".".join(map(str, path)) if path and detail["type"] != "json_invalid" else source
+    # For a malformed JSON body, `path` is a character offset and names no field.
+    field = ".".join(map(str, path)) if path and isinstance(path[0], str) else source
     return FieldError(field=field, message=detail["msg"].removeprefix("Value error, "))
 
 

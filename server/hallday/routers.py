@@ -6,10 +6,14 @@ from hallday.attachments.router import router as attachments_router
 from hallday.auth.router import router as auth_router
 from hallday.blocks.router import router as blocks_router
 from hallday.bookings.router import router as bookings_router
+from hallday.calendar_feeds.router import public_router as public_calendar_feeds_router
+from hallday.calendar_feeds.router import router as calendar_feeds_router
 from hallday.clients.router import router as clients_router
 from hallday.event_types.router import router as event_types_router
+from hallday.exports.router import router as exports_router
 from hallday.health.router import router as health_router
 from hallday.history.router import router as history_router
+from hallday.imports.router import router as imports_router
 from hallday.invites.router import router as invites_router
 from hallday.members.router import router as members_router
 from hallday.reminders.router import account_router as account_reminders_router
@@ -50,4 +54,8 @@ ROUTERS = [
     attachments_router,
     reports_router,
     activity_router,
+    imports_router,
+    exports_router,
+    calendar_feeds_router,
+    public_calendar_feeds_router,
 ]

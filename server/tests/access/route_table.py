@@ -4,6 +4,7 @@ from tests.access.route_case import RouteCase
 from tests.access.scenario import WEEKLY_TWICE
 from tests.support.attachments import PDF_CONTENT
 from tests.support.factories import JUNE, build_instant
+from tests.support.imports import build_csv
 
 OWNER = {"owner"}
 MANAGERS = OWNER | {"manager"}
@@ -110,6 +111,13 @@ FILE_CASES = [
         MANAGERS_AND_CREATOR,
         aliases=STAFF_BOOKING,
     ),
+    RouteCase(
+        "POST W/imports", MANAGERS, {"dryRun": False}, files={"file": ("June.csv", build_csv({}))}
+    ),
+    RouteCase("GET W/exports", MANAGERS, query=JUNE | {"format": "csv"}),
+    RouteCase("GET W/calendar-feed", MANAGERS),
+    RouteCase("POST W/calendar-feed", MANAGERS),
+    RouteCase("DELETE W/calendar-feed", MANAGERS),
 ]
 
 # The scenario's reminder is the owner's. For everyone else it does not exist.
@@ -189,4 +197,5 @@ NON_WORKSPACE_PATHS = {
     "/me/reminders",
     "/workspaces",
     "/invites/join",
+    "/calendar-feeds/{token}.ics",
 }
