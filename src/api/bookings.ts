@@ -1,6 +1,26 @@
 import type {IsoInterval} from '../domain/time/intervals';
 import {readBody, type ApiClient} from './client';
-import type {BookingCreate, BookingResponse, BookingUpdate} from './schema';
+import type {
+  BookingCreate,
+  BookingResponse,
+  BookingUpdate,
+  DepositPayment,
+  FullPayment,
+  HistoryEntryResponse,
+  VersionedRequest,
+} from './schema';
+
+type TransitionBodies = {
+  confirm: VersionedRequest;
+  cancel: VersionedRequest;
+  restore: VersionedRequest;
+  'mark-deposit-paid': DepositPayment;
+  'mark-paid': FullPayment;
+  'undo-payment': VersionedRequest;
+  undelete: VersionedRequest;
+};
+
+export type Transition = keyof TransitionBodies;
 
 export const listBookings = (
   client: ApiClient,
@@ -35,4 +55,50 @@ export const updateBooking = (
 ): Promise<BookingResponse> =>
   readBody(
     client.patch(`/workspaces/${workspaceId}/bookings/${bookingId}`, body),
+  );
+
+export const applyTransition = <Name extends Transition>(
+  client: ApiClient,
+  workspaceId: string,
+  bookingId: string,
+  transition: Name,
+  body: TransitionBodies[Name],
+): Promise<BookingResponse> =>
+  readBody(
+    client.post(
+      `/workspaces/${workspaceId}/bookings/${bookingId}/${transition}`,
+      body,
+    ),
+  );
+
+export const cancelFollowing = (
+  client: ApiClient,
+  workspaceId: string,
+  bookingId: string,
+  body: VersionedRequest,
+): Promise<BookingResponse[]> =>
+  readBody(
+    client.post(
+      `/workspaces/${workspaceId}/bookings/${bookingId}/following/cancel`,
+      body,
+    ),
+  );
+
+export const deleteBooking = (
+  client: ApiClient,
+  workspaceId: string,
+  bookingId: string,
+  params: VersionedRequest,
+): Promise<BookingResponse> =>
+  readBody(
+    client.delete(`/workspaces/${workspaceId}/bookings/${bookingId}`, {params}),
+  );
+
+export const listHistory = (
+  client: ApiClient,
+  workspaceId: string,
+  bookingId: string,
+): Promise<HistoryEntryResponse[]> =>
+  readBody(
+    client.get(`/workspaces/${workspaceId}/bookings/${bookingId}/history`),
   );

@@ -1,3 +1,4 @@
+import {getOccupiedInterval} from './conflicts';
 import {formatCount} from './text';
 import {parseInterval} from './time/intervals';
 import type {TimeFormatter} from './time/timeFormatter';
@@ -29,3 +30,16 @@ export const describeBooking = (
     STATUS_LABELS[booking.status],
     PAYMENT_LABELS[booking.paymentStatus],
   ].join(', ');
+
+export const listTurnaroundTexts = (
+  booking: Booking,
+  {formatTime}: TimeFormatter,
+): string[] => {
+  const {start, end} = getOccupiedInterval(booking);
+  return [
+    ...(booking.setupMinutes > 0 ? [`set-up from ${formatTime(start)}`] : []),
+    ...(booking.cleanupMinutes > 0
+      ? [`clean-up until ${formatTime(end)}`]
+      : []),
+  ];
+};

@@ -1,3 +1,4 @@
+import BookingDetailScreen from '../screens/BookingDetail/BookingDetailScreen';
 import WorkspaceLoader from '../screens/Common/WorkspaceLoader';
 import {STACK_OPTIONS, Stack} from './stack';
 import TabNavigator from './TabNavigator';
@@ -7,6 +8,7 @@ const WorkspaceNavigator = () => (
   <WorkspaceLoader>
     <Stack.Navigator screenOptions={STACK_OPTIONS}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen name="BookingDetail" component={BookingDetailScreen} />
     </Stack.Navigator>
   </WorkspaceLoader>
 );

@@ -1,22 +1,8 @@
 import ListRow from '../../components/ListRow';
-import {getOccupiedInterval} from '../../domain/conflicts';
+import {listTurnaroundTexts} from '../../domain/bookingLabels';
 import {parseInterval} from '../../domain/time/intervals';
-import type {TimeFormatter} from '../../domain/time/timeFormatter';
-import type {Booking, Conflict} from '../../domain/types';
+import type {Conflict} from '../../domain/types';
 import {useFormatter} from '../../hooks/useFormatter';
-
-const listTurnaroundTexts = (
-  booking: Booking,
-  {formatTime}: TimeFormatter,
-): string[] => {
-  const {start, end} = getOccupiedInterval(booking);
-  return [
-    ...(booking.setupMinutes > 0 ? [`set-up from ${formatTime(start)}`] : []),
-    ...(booking.cleanupMinutes > 0
-      ? [`clean-up until ${formatTime(end)}`]
-      : []),
-  ];
-};
 
 type ConflictRowProps = {
   conflict: Conflict;

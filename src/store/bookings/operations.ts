@@ -2,11 +2,20 @@ import isEmpty from 'lodash/isEmpty';
 import pickBy from 'lodash/pickBy';
 import {put} from 'typed-redux-saga';
 import * as bookingsApi from '../../api/bookings';
-import type {BookingCreate, BookingUpdate} from '../../api/schema';
+import type {
+  BookingCreate,
+  BookingUpdate,
+  DepositPayment,
+  FullPayment,
+  HistoryEntryResponse,
+} from '../../api/schema';
 import type {Booking} from '../../domain/types';
-import {rowsReceived} from '../cache/slice';
+import {rowsDeleted, rowsReceived} from '../cache/slice';
 import type {Saga} from '../effects';
 import {callWorkspaceApi, writeToWorkspace} from '../requests';
+
+/** A booking as the user last saw it. */
+type BookingVersion = Pick<Booking, 'id' | 'version'>;
 
 export function* cacheBooking(booking: Booking): Saga<Booking> {
   yield* put(rowsReceived({bookings: [booking]}));
@@ -50,4 +59,39 @@ export function* createBooking(
     ...changes,
     version: booking.version,
   } as BookingUpdate);
+}
+
+export function* applyTransition(
+  {id, version}: BookingVersion,
+  transition: bookingsApi.Transition,
+  payment: Omit<DepositPayment & FullPayment, 'version'> = {},
+): Saga<Booking> {
+  return yield* cacheBooking(
+    yield* writeToWorkspace(bookingsApi.applyTransition, id, transition, {
+      ...payment,
+      version,
+    }),
+  );
+}
+
+/** Cancels the booking and the later occurrences of its series. */
+export function* cancelFollowing({
+  id,
+  version,
+}: BookingVersion): Saga<Booking[]> {
+  const bookings = yield* writeToWorkspace(bookingsApi.cancelFollowing, id, {
+    version,
+  });
+  yield* put(rowsReceived({bookings}));
+  return bookings;
+}
+
+/** The `undelete` transition with the same `version` reverses this. */
+export function* deleteBooking({id, version}: BookingVersion): Saga {
+  yield* writeToWorkspace(bookingsApi.deleteBooking, id, {version});
+  yield* put(rowsDeleted([id]));
+}
+
+export function* loadHistory(bookingId: string): Saga<HistoryEntryResponse[]> {
+  return yield* callWorkspaceApi(bookingsApi.listHistory, bookingId);
 }

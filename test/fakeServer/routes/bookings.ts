@@ -12,6 +12,7 @@ import {
   requirePermission,
   requireRow,
 } from '../routing';
+import {HISTORY_ROUTE} from './bookingHistory';
 import {filterByRange} from './sync';
 
 export const saveBooking = (
@@ -38,6 +39,7 @@ export const requireVersion = (booking: Booking, version: number): void => {
 };
 
 export const BOOKING_ROUTES = [
+  HISTORY_ROUTE,
   defineWorkspaceRoute('GET /bookings', ({workspace, query}) =>
     filterByRange(workspace.tables.bookings, {
       start: query.from,
