@@ -1,0 +1,3 @@
+<resources>
+    <color name="background">#14110F</color>
+</resources>
