@@ -8,3 +8,6 @@ export const updateProfile = (
   client: ApiClient,
   body: UserUpdate,
 ): Promise<UserResponse> => readBody(client.patch('/me', body));
+
+export const deleteAccount = (client: ApiClient): Promise<void> =>
+  readBody(client.delete('/me'));

@@ -72,6 +72,18 @@ export const TONES = {
 
 export type Tone = keyof typeof TONES;
 
+/** By the name that a screen reader speaks. `onSpaceColor` has a contrast of 4.5:1 on each. */
+export const SPACE_COLORS = {
+  Violet: '#5B4BD6',
+  Teal: '#0B7D6E',
+  Pink: '#C2317A',
+  Blue: '#1565C0',
+  Brown: '#9A5B00',
+  Green: '#4D7C0F',
+  Purple: '#8E3BB8',
+  Slate: '#475569',
+} as const;
+
 export const TYPOGRAPHY = {
   display: {fontSize: 28, lineHeight: 34, fontWeight: '700'},
   title: {fontSize: 24, lineHeight: 30, fontWeight: '700'},

@@ -1,5 +1,7 @@
+import AccessLostScreen from '../screens/Onboarding/AccessLostScreen';
 import CreateWorkspaceScreen from '../screens/Onboarding/CreateWorkspaceScreen';
 import GetStartedScreen from '../screens/Onboarding/GetStartedScreen';
+import JoinWorkspaceScreen from '../screens/Onboarding/JoinWorkspaceScreen';
 import CodeScreen from '../screens/SignIn/CodeScreen';
 import EmailScreen from '../screens/SignIn/EmailScreen';
 import NameScreen from '../screens/SignIn/NameScreen';
@@ -22,6 +24,9 @@ const WelcomeNavigator = ({stage}: WelcomeNavigatorProps) => (
     {stage === 'needsName' && (
       <Stack.Screen name="Name" component={NameScreen} />
     )}
+    {stage === 'lostAccess' && (
+      <Stack.Screen name="AccessLost" component={AccessLostScreen} />
+    )}
     {stage === 'needsWorkspace' && (
       <>
         <Stack.Screen name="GetStarted" component={GetStartedScreen} />
@@ -29,6 +34,7 @@ const WelcomeNavigator = ({stage}: WelcomeNavigatorProps) => (
           name="CreateWorkspace"
           component={CreateWorkspaceScreen}
         />
+        <Stack.Screen name="JoinWorkspace" component={JoinWorkspaceScreen} />
       </>
     )}
   </Stack.Navigator>

@@ -1,5 +1,6 @@
 import BookingDetailScreen from '../screens/BookingDetail/BookingDetailScreen';
 import WorkspaceLoader from '../screens/Common/WorkspaceLoader';
+import {SETTINGS_SCREENS} from './settingsScreens';
 import {STACK_OPTIONS, Stack} from './stack';
 import TabNavigator from './TabNavigator';
 
@@ -9,6 +10,7 @@ const WorkspaceNavigator = () => (
     <Stack.Navigator screenOptions={STACK_OPTIONS}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="BookingDetail" component={BookingDetailScreen} />
+      {SETTINGS_SCREENS}
     </Stack.Navigator>
   </WorkspaceLoader>
 );

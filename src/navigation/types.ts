@@ -14,8 +14,17 @@ export type StackParamList = {
   Name: undefined;
   GetStarted: undefined;
   CreateWorkspace: undefined;
+  JoinWorkspace: undefined;
+  AccessLost: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   BookingDetail: {bookingId: string};
+  MyAssignments: undefined;
+  Profile: undefined;
+  Spaces: undefined;
+  Team: undefined;
+  Personnel: undefined;
+  EventTypes: undefined;
+  BusinessDetails: undefined;
   Search: undefined;
   ClientBookings: {bookingId: string};
 };

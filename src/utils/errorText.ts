@@ -13,6 +13,11 @@ const TEXT_BY_CODE: Partial<Record<ApiErrorCode, string>> = {
   version_mismatch: 'This booking changed; reload',
   invalid_transition:
     'That is no longer possible. A teammate may have changed it.',
+  limit_reached: 'You’ve reached the most that Hallday allows of these.',
+  last_active_space: 'You need at least one space that can be booked.',
+  invite_used: 'Someone has already joined with that code.',
+  ownership_transfer_required:
+    'You own a workspace that has teammates. Transfer its ownership first.',
   payload_too_large: 'That is too large to send.',
 };
 

@@ -1,18 +1,18 @@
 import {StyleSheet} from 'react-native';
 import TextButton from '../../components/TextButton';
-import {useOperation} from '../../hooks/useOperation';
-import {signOut} from '../../store/session/operations';
+import SignOutAction from './SignOutAction';
 
-const SignOutLink = () => {
-  const signOutOperation = useOperation(signOut);
-  return (
-    <TextButton
-      label="Sign out"
-      onPress={signOutOperation.run}
-      style={styles.link}
-    />
-  );
-};
+const SignOutLink = () => (
+  <SignOutAction>
+    {requestSignOut => (
+      <TextButton
+        label="Sign out"
+        onPress={requestSignOut}
+        style={styles.link}
+      />
+    )}
+  </SignOutAction>
+);
 
 export default SignOutLink;
 

@@ -3,13 +3,7 @@ import {useController, useForm} from 'react-hook-form';
 import {StyleSheet, View} from 'react-native';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
-import FieldRow from '../../components/fields/FieldRow';
 import FormTextField from '../../components/fields/FormTextField';
-import {
-  getCurrencyOptions,
-  getTimeZoneOptions,
-} from '../../components/fields/regionOptions';
-import SelectField from '../../components/fields/SelectField';
 import DiscardGuard from '../../components/overlays/DiscardGuard';
 import SectionHeader from '../../components/SectionHeader';
 import StackScreen from '../../components/StackScreen';
@@ -17,6 +11,7 @@ import {SPACING} from '../../constants/theme';
 import {useOperation} from '../../hooks/useOperation';
 import {usePlatformServices} from '../../platform/PlatformContext';
 import {createWorkspace} from '../../store/session/operations';
+import RegionFields from './RegionFields';
 import SpaceListFields from './SpaceListFields';
 import {buildDefaultValues, workspaceFormSchema} from './workspaceForm';
 
@@ -48,22 +43,7 @@ const CreateWorkspaceScreen = () => {
         autoFocus
         autoCapitalize="words"
       />
-      <FieldRow>
-        <SelectField
-          label="Time zone"
-          options={getTimeZoneOptions()}
-          value={timeZone.value}
-          onChange={timeZone.onChange}
-          style={styles.timeZone}
-        />
-        <SelectField
-          label="Currency"
-          options={getCurrencyOptions()}
-          value={currency.value}
-          onChange={currency.onChange}
-          style={styles.currency}
-        />
-      </FieldRow>
+      <RegionFields timeZone={timeZone} currency={currency} />
       <View style={styles.spacesHeader}>
         <SectionHeader title="Your spaces" />
         <AppText variant="detail" color="textMuted">
@@ -80,7 +60,5 @@ const CreateWorkspaceScreen = () => {
 export default CreateWorkspaceScreen;
 
 const styles = StyleSheet.create({
-  timeZone: {flex: 2},
-  currency: {flex: 1},
   spacesHeader: {marginTop: SPACING.md},
 });

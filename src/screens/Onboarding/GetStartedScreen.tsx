@@ -1,3 +1,4 @@
+import KeyRound from 'lucide-react-native/icons/key-round';
 import Store from 'lucide-react-native/icons/store';
 import IconTile from '../../components/IconTile';
 import ListRow from '../../components/ListRow';
@@ -16,6 +17,12 @@ const GetStartedScreen = ({navigation}: ScreenProps<'GetStarted'>) => (
         subtitle="For a venue that you run"
         leading={<IconTile icon={Store} />}
         onPress={() => navigation.navigate('CreateWorkspace')}
+      />
+      <ListRow
+        title="Join a workspace"
+        subtitle="With an invite code from its owner"
+        leading={<IconTile icon={KeyRound} />}
+        onPress={() => navigation.navigate('JoinWorkspace')}
       />
     </RowGroup>
     <SignOutLink />

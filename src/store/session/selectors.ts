@@ -19,7 +19,12 @@ export const selectHasSessionExpired = (state: RootState): boolean =>
   state.session.hasExpired;
 
 export type SessionStage =
-  'restoring' | 'signedOut' | 'needsName' | 'needsWorkspace' | 'ready';
+  | 'restoring'
+  | 'signedOut'
+  | 'needsName'
+  | 'lostAccess'
+  | 'needsWorkspace'
+  | 'ready';
 
 export const selectSessionStage = ({session}: RootState): SessionStage => {
   if (!session.isRestored) {
@@ -30,6 +35,9 @@ export const selectSessionStage = ({session}: RootState): SessionStage => {
   }
   if (!session.user.displayName) {
     return 'needsName';
+  }
+  if (session.lostWorkspaceName !== null) {
+    return 'lostAccess';
   }
   return session.workspaceId ? 'ready' : 'needsWorkspace';
 };

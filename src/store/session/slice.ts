@@ -12,6 +12,8 @@ type SessionState = StoredSession & {
   hasExpired: boolean;
   /** The workspace that the user was removed from, until they have been told. */
   lostWorkspaceName: string | null;
+  /** The workspace that the user is leaving or deleting. Its loss needs no notice. */
+  departingWorkspaceId: string | null;
 };
 
 const SIGNED_OUT_STATE: SessionState = {
@@ -21,6 +23,7 @@ const SIGNED_OUT_STATE: SessionState = {
   user: null,
   workspaceId: null,
   lostWorkspaceName: null,
+  departingWorkspaceId: null,
 };
 
 const findMembership = (user: User | null, workspaceId: string | null) =>
@@ -28,9 +31,10 @@ const findMembership = (user: User | null, workspaceId: string | null) =>
 
 const applyProfile = (state: SessionState, user: User): void => {
   if (!findMembership(user, state.workspaceId)) {
-    state.lostWorkspaceName =
-      findMembership(state.user, state.workspaceId)?.workspaceName ??
-      state.lostWorkspaceName;
+    const lostMembership = findMembership(state.user, state.workspaceId);
+    if (lostMembership && state.workspaceId !== state.departingWorkspaceId) {
+      state.lostWorkspaceName = lostMembership.workspaceName;
+    }
     state.workspaceId = user.memberships.at(0)?.workspaceId ?? null;
   }
   state.user = user;
@@ -67,6 +71,12 @@ export const sessionSlice = createSlice({
         applyProfile(state, {...state.user, memberships});
       }
     },
+    departureStarted(state, action: PayloadAction<string>) {
+      state.departingWorkspaceId = action.payload;
+    },
+    departureEnded(state) {
+      state.departingWorkspaceId = null;
+    },
     accessLossAcknowledged(state) {
       state.lostWorkspaceName = null;
     },
@@ -75,6 +85,8 @@ export const sessionSlice = createSlice({
 
 export const {
   accessLossAcknowledged,
+  departureEnded,
+  departureStarted,
   profileReceived,
   sessionExpired,
   sessionRestored,

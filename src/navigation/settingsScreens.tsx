@@ -1,0 +1,58 @@
+import type {ReactElement} from 'react';
+import {
+  canAdministerWorkspace,
+  canManageWorkspace,
+} from '../domain/permissions';
+import type {Member} from '../domain/types';
+import BusinessDetailsScreen from '../screens/BusinessDetails/BusinessDetailsScreen';
+import PermissionGate from '../screens/Common/PermissionGate';
+import EventTypesScreen from '../screens/EventTypes/EventTypesScreen';
+import CreateWorkspaceScreen from '../screens/Onboarding/CreateWorkspaceScreen';
+import JoinWorkspaceScreen from '../screens/Onboarding/JoinWorkspaceScreen';
+import PersonnelScreen from '../screens/Personnel/PersonnelScreen';
+import ProfileScreen from '../screens/Profile/ProfileScreen';
+import SpacesScreen from '../screens/Spaces/SpacesScreen';
+import TeamScreen from '../screens/Team/TeamScreen';
+import {Stack} from './stack';
+
+const createGatedLayout =
+  (title: string, isPermitted: (member: Member) => boolean) =>
+  ({children}: {children: ReactElement}) => (
+    <PermissionGate title={title} isPermitted={isPermitted}>
+      {children}
+    </PermissionGate>
+  );
+
+/** The pages under Profile and under Business in Settings. */
+export const SETTINGS_SCREENS = (
+  <Stack.Group>
+    <Stack.Screen name="Profile" component={ProfileScreen} />
+    <Stack.Screen name="CreateWorkspace" component={CreateWorkspaceScreen} />
+    <Stack.Screen name="JoinWorkspace" component={JoinWorkspaceScreen} />
+    <Stack.Screen
+      name="Spaces"
+      component={SpacesScreen}
+      layout={createGatedLayout('Spaces', canManageWorkspace)}
+    />
+    <Stack.Screen
+      name="Team"
+      component={TeamScreen}
+      layout={createGatedLayout('Team', canManageWorkspace)}
+    />
+    <Stack.Screen
+      name="Personnel"
+      component={PersonnelScreen}
+      layout={createGatedLayout('Personnel', canManageWorkspace)}
+    />
+    <Stack.Screen
+      name="EventTypes"
+      component={EventTypesScreen}
+      layout={createGatedLayout('Event types', canManageWorkspace)}
+    />
+    <Stack.Screen
+      name="BusinessDetails"
+      component={BusinessDetailsScreen}
+      layout={createGatedLayout('Business details', canAdministerWorkspace)}
+    />
+  </Stack.Group>
+);

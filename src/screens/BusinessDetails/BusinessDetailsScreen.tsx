@@ -1,0 +1,60 @@
+import {zodResolver} from '@hookform/resolvers/zod';
+import {useForm} from 'react-hook-form';
+import FormTextField from '../../components/fields/FormTextField';
+import DiscardGuard from '../../components/overlays/DiscardGuard';
+import StackScreen from '../../components/StackScreen';
+import {pickChangedFields} from '../../domain/changedFields';
+import {useOperation} from '../../hooks/useOperation';
+import {useWorkspace} from '../../hooks/useWorkspace';
+import {updateWorkspace} from '../../store/workspaceDetails/operations';
+import {showToast} from '../../utils/toast';
+import OfflineBanner from '../Common/OfflineBanner';
+import OnlineButton from '../Common/OnlineButton';
+import {buildBusinessFormValues, businessFormSchema} from './businessForm';
+import DeleteWorkspaceSection from './DeleteWorkspaceSection';
+import OpeningHoursSection from './OpeningHoursSection';
+import RegionSection from './RegionSection';
+
+const BusinessDetailsScreen = () => {
+  const {workspace} = useWorkspace();
+  const update = useOperation(updateWorkspace);
+  const {control, handleSubmit, reset, formState} = useForm({
+    resolver: zodResolver(businessFormSchema),
+    defaultValues: buildBusinessFormValues(workspace),
+  });
+
+  const saveDetails = handleSubmit(async fields => {
+    const changes = pickChangedFields(fields, formState.defaultValues ?? {});
+    if ((await update.run(changes)).ok) {
+      reset(fields);
+      showToast('Business details saved');
+    }
+  });
+
+  return (
+    <StackScreen
+      title="Business details"
+      footer={
+        <OnlineButton
+          label="Save changes"
+          onPress={saveDetails}
+          isDisabled={!formState.isDirty}
+          isLoading={update.isRunning}
+        />
+      }>
+      <OfflineBanner />
+      <FormTextField
+        control={control}
+        name="name"
+        label="Business name"
+        autoCapitalize="words"
+      />
+      <RegionSection control={control} />
+      <OpeningHoursSection control={control} />
+      <DeleteWorkspaceSection />
+      <DiscardGuard hasChanges={formState.isDirty} />
+    </StackScreen>
+  );
+};
+
+export default BusinessDetailsScreen;

@@ -1,0 +1,29 @@
+import {ScrollView, StyleSheet} from 'react-native';
+import TabHeader from '../../components/TabHeader';
+import {CONTENT_COLUMN, SPACING} from '../../constants/theme';
+import OfflineBanner from '../Common/OfflineBanner';
+import SyncRefreshControl from '../Common/SyncRefreshControl';
+import BusinessSection from './BusinessSection';
+import ProfileCard from './ProfileCard';
+import SignOutSection from './SignOutSection';
+
+/** Each section hides itself from a member who may not use it. */
+const SettingsScreen = () => (
+  <>
+    <TabHeader title="Settings" />
+    <ScrollView
+      refreshControl={<SyncRefreshControl />}
+      contentContainerStyle={styles.content}>
+      <OfflineBanner />
+      <ProfileCard />
+      <BusinessSection />
+      <SignOutSection />
+    </ScrollView>
+  </>
+);
+
+export default SettingsScreen;
+
+const styles = StyleSheet.create({
+  content: {...CONTENT_COLUMN, gap: SPACING.md, padding: SPACING.lg},
+});
