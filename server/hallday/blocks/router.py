@@ -6,6 +6,7 @@ from fastapi import Path
 from hallday.blocks import queries, service
 from hallday.blocks.schemas import BlockCreate, BlockResponse, DeletionScope
 from hallday.conflicts.errors import CONFLICT_RESPONSES
+from hallday.fields import LocalDate
 from hallday.time_range import RequestedRange
 from hallday.workspaces.dependencies import ReadContext, WriteContext, create_workspace_router
 
@@ -36,3 +37,12 @@ async def delete_block(
 ) -> None:
     """Remove the block or, with `scope=group`, every block that shares its `groupId`."""
     await service.delete_blocks(context, block_id, scope)
+
+
+@router.delete("/blocks/{blockId}/dates/{date}")
+async def delete_block_date(
+    block_id: BlockId, date: LocalDate, context: WriteContext
+) -> list[BlockResponse]:
+    """Replace the block with its parts before and after `date`, and return those parts."""
+    blocks = await service.delete_block_date(context, block_id, date)
+    return [BlockResponse.model_validate(block) for block in blocks]

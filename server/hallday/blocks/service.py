@@ -1,8 +1,9 @@
+from datetime import date
 from uuid import UUID, uuid4
 
 from sqlalchemy import select
 
-from hallday.blocks.expansion import expand_block_ranges
+from hallday.blocks.expansion import WHOLE_DAY, expand_block_ranges, find_first_instant
 from hallday.blocks.models import Block
 from hallday.blocks.schemas import BlockCreate, DeletionScope
 from hallday.bookings.rules import check_space_is_bookable
@@ -89,3 +90,33 @@ async def delete_blocks(context: WorkspaceContext, block_id: UUID, scope: Deleti
     for block in await list_rows(context, Block, condition):
         await delete_row(context, block)
     await context.session.flush()
+
+
+async def delete_block_date(
+    context: WorkspaceContext, block_id: UUID, local_date: date
+) -> list[Block]:
+    require_permission(can_manage_workspace(context.member), "remove a block")
+    target = await get_row(context, Block, block_id)
+    day_start, day_end = (
+        find_first_instant(local_date, wall_time, context.workspace.zone) for wall_time in WHOLE_DAY
+    )
+    if target.end <= day_start or day_end <= target.start:
+        raise InvalidFieldError("date", f"date ({local_date}) is outside block {block_id}")
+    remaining_blocks = [
+        Block(
+            id=uuid4(),
+            group_id=target.group_id,
+            space_id=target.space_id,
+            start=start,
+            end=end,
+            reason=target.reason,
+            created_by=target.created_by,
+        )
+        for start, end in ((target.start, day_start), (day_end, target.end))
+        if start < end
+    ]
+    await delete_row(context, target)
+    for block in remaining_blocks:
+        add_row(context, block)
+    await context.session.flush()
+    return remaining_blocks

@@ -43,6 +43,7 @@ CALENDAR_CASES = [
     RouteCase("GET W/blocks", MEMBERS, query=JUNE),
     RouteCase("POST W/blocks", MANAGERS, NEW_BLOCK),
     RouteCase("DELETE W/blocks/{blockId}", MANAGERS),
+    RouteCase("DELETE W/blocks/{blockId}/dates/{date}", MANAGERS),
 ]
 
 # Staff may send these only for a booking that they created, and only while they may book.

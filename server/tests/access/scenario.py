@@ -62,6 +62,7 @@ def create_rows(owner, staff, booking_staff):
         "assignmentId": assignment["id"],
         "attachmentId": create_attachment(owner, {"id": booking_ids["staffBookingId"]})["id"],
         "blockId": block["id"],
+        "date": block_body["startDate"],
         "groupId": block["groupId"],
         "reminderId": create_reminder(owner)["id"],
         "code": create_invite_code(owner),

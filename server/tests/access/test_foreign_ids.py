@@ -30,7 +30,7 @@ def find_uuid_locations(schema, location):
 def find_id_locations(case):
     operation = OPENAPI["paths"][case.path][case.method]
     for parameter in operation.get("parameters", []):
-        if parameter["in"] == "path":
+        if parameter["in"] == "path" and parameter["schema"].get("format") != "date":
             yield "path", parameter["name"]
         else:
             yield from find_uuid_locations(parameter["schema"], ("query", parameter["name"]))
