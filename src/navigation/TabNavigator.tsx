@@ -3,6 +3,7 @@ import {
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
 import {useDispatch} from 'react-redux';
+import CalendarScreen from '../screens/Calendar/CalendarScreen';
 import TodayScreen from '../screens/Today/TodayScreen';
 import {syncRequested} from '../store/sync/slice';
 import TabBar from './TabBar';
@@ -20,6 +21,7 @@ const TabNavigator = () => {
       screenOptions={{headerShown: false}}
       screenListeners={{focus: () => dispatch(syncRequested())}}>
       <Tab.Screen name="Today" component={TodayScreen} />
+      <Tab.Screen name="Calendar" component={CalendarScreen} />
     </Tab.Navigator>
   );
 };

@@ -1,12 +1,14 @@
 import {combineSlices, type Action} from '@reduxjs/toolkit';
 import omit from 'lodash/omit';
 import {cacheSlice} from './cache/slice';
+import {calendarSlice} from './calendar/slice';
 import {deviceSlice} from './device/slice';
 import {sessionSlice} from './session/slice';
 import {syncSlice} from './sync/slice';
 
 const combinedReducer = combineSlices(
   cacheSlice,
+  calendarSlice,
   deviceSlice,
   sessionSlice,
   syncSlice,
@@ -14,7 +16,11 @@ const combinedReducer = combineSlices(
 
 export type RootState = ReturnType<typeof combinedReducer>;
 
-const WORKSPACE_SLICE_NAMES: (keyof RootState)[] = ['cache', 'sync'];
+const WORKSPACE_SLICE_NAMES: (keyof RootState)[] = [
+  'cache',
+  'calendar',
+  'sync',
+];
 
 /** Resets the workspace's slices in the same action that changes the active workspace. */
 export const rootReducer = (

@@ -1,4 +1,5 @@
 import {all, call} from 'typed-redux-saga';
+import {watchCalendarFilters} from './calendar/saga';
 import {watchDevice} from './device/saga';
 import type {Saga} from './effects';
 import {watchSession} from './session/saga';
@@ -9,5 +10,6 @@ export function* runRootSaga(): Saga {
     call(watchDevice),
     call(watchSession),
     call(watchActiveWorkspace),
+    call(watchCalendarFilters),
   ]);
 }

@@ -1,3 +1,5 @@
+import {useNavigation} from '@react-navigation/native';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Plus from 'lucide-react-native/icons/plus';
 import {StyleSheet, View} from 'react-native';
 import AppText from '../../components/AppText';
@@ -11,6 +13,7 @@ import {useAppSelector} from '../../store/hooks';
 type TodayActionsProps = {onQuickBooking: () => void};
 
 const TodayActions = ({onQuickBooking}: TodayActionsProps) => {
+  const navigation = useNavigation();
   const canBook = canCreateBooking(useWorkspace().member);
   const isOffline = useAppSelector(selectIsOffline);
   return (
@@ -25,6 +28,13 @@ const TodayActions = ({onQuickBooking}: TodayActionsProps) => {
             style={styles.button}
           />
         )}
+        <Button
+          label="Calendar"
+          icon={CalendarDays}
+          variant="secondary"
+          onPress={() => navigation.navigate('Tabs', {screen: 'Calendar'})}
+          style={styles.button}
+        />
       </View>
       {canBook && isOffline && (
         <AppText variant="detail" color="textMuted" isCentered>

@@ -1,0 +1,35 @@
+import {describeBooking} from '../bookingLabels';
+import type {TimeFormatter} from '../time/timeFormatter';
+import type {Block, Space} from '../types';
+import type {Segment, TurnaroundKind} from './segments';
+
+export const ALL_SPACES_LABEL = 'All spaces';
+
+export const TURNAROUND_LABELS: Record<TurnaroundKind, string> = {
+  setup: 'Set-up',
+  cleanup: 'Clean-up',
+};
+
+export const getBlockTitle = ({reason}: Block): string => reason || 'Blocked';
+
+/** The sentence that a screen reader speaks. `space` is undefined for a block of all spaces. */
+export const describeSegment = (
+  {kind, item, interval}: Segment,
+  space: Space | undefined,
+  formatter: TimeFormatter,
+): string => {
+  if (kind === 'booking') {
+    return describeBooking(item, space, formatter);
+  }
+  if (kind === 'block') {
+    return [
+      'Blocked',
+      item.reason,
+      space?.name ?? ALL_SPACES_LABEL,
+      formatter.formatDateTimeRange(interval),
+    ]
+      .filter(Boolean)
+      .join(', ');
+  }
+  return `${TURNAROUND_LABELS[kind]} for ${item.clientName}, ${formatter.formatTimeRange(interval)}`;
+};

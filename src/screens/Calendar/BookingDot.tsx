@@ -1,0 +1,25 @@
+import {StyleSheet, View} from 'react-native';
+import {RADIUS} from '../../constants/theme';
+import type {Booking} from '../../domain/types';
+
+type BookingDotProps = {status: Booking['status']; color: string | undefined};
+
+/** Solid when confirmed, hollow when pending, and a dash when cancelled. */
+const BookingDot = ({status, color}: BookingDotProps) => (
+  <View
+    style={[
+      styles.dot,
+      styles[status],
+      status === 'pending' ? {borderColor: color} : {backgroundColor: color},
+    ]}
+  />
+);
+
+export default BookingDot;
+
+const styles = StyleSheet.create({
+  dot: {width: 7, height: 7, borderRadius: RADIUS.pill},
+  confirmed: {},
+  pending: {borderWidth: 1.5},
+  cancelled: {height: 2},
+});

@@ -1,0 +1,86 @@
+import {
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react';
+import {ScrollView, View} from 'react-native';
+import AppText from '../../components/AppText';
+import {FLOATING_BUTTON_CLEARANCE} from '../../components/FloatingButton';
+import {RADIUS, SPACING} from '../../constants/theme';
+import type {LocalDate} from '../../domain/time/localDates';
+import {createThemedStyles} from '../../hooks/useTheme';
+
+type GridScrollViewProps = {
+  date: LocalDate;
+  /** Applied when `date` changes. A change to the bookings leaves the user's scrolling alone. */
+  initialOffset: number;
+  /** Explains the long press, over a grid that has nothing else to show. */
+  hasBookingHint: boolean;
+  onHeightChange?: (height: number) => void;
+  children: ReactNode;
+};
+
+const GridScrollView = ({
+  date,
+  initialOffset,
+  hasBookingHint,
+  onHeightChange,
+  children,
+}: GridScrollViewProps) => {
+  const styles = useStyles();
+  const scrollRef = useRef<ScrollView>(null);
+  const [isLaidOut, setIsLaidOut] = useState(false);
+
+  const scrollToInitialOffset = useEffectEvent(() =>
+    scrollRef.current?.scrollTo({y: initialOffset, animated: false}),
+  );
+  useEffect(() => {
+    scrollToInitialOffset();
+  }, [date, isLaidOut]);
+
+  return (
+    <View style={styles.container}>
+      <ScrollView
+        ref={scrollRef}
+        onLayout={({nativeEvent: {layout}}) => {
+          setIsLaidOut(true);
+          onHeightChange?.(layout.height);
+        }}
+        contentContainerStyle={styles.content}>
+        {children}
+      </ScrollView>
+      {hasBookingHint && (
+        <View style={styles.hint}>
+          <AppText variant="detail" color="textMuted">
+            Nothing booked. Press and hold a time to book it.
+          </AppText>
+        </View>
+      )}
+    </View>
+  );
+};
+
+export default GridScrollView;
+
+const useStyles = createThemedStyles(colors => ({
+  container: {
+    flex: 1,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  content: {paddingBottom: FLOATING_BUTTON_CLEARANCE},
+  hint: {
+    position: 'absolute',
+    right: FLOATING_BUTTON_CLEARANCE,
+    bottom: SPACING.lg,
+    maxWidth: 210,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADIUS.button,
+    backgroundColor: colors.surfaceMuted,
+    pointerEvents: 'none',
+  },
+}));

@@ -1,0 +1,60 @@
+import {Animated, StyleSheet, View} from 'react-native';
+import AppText from '../../components/AppText';
+import ColorDot from '../../components/ColorDot';
+import {SPACING} from '../../constants/theme';
+import type {Space} from '../../domain/types';
+import type {DayMetrics} from './gridMetrics';
+
+type LaneHeadersProps = {
+  spaces: Space[];
+  metrics: DayMetrics;
+  /** The sideways offset of the lanes, which the headers follow. */
+  scrollX: Animated.Value;
+};
+
+const LaneHeaders = ({
+  spaces,
+  metrics: {gutterWidth, laneWidth},
+  scrollX,
+}: LaneHeadersProps) => (
+  <View style={[styles.viewport, {marginLeft: gutterWidth}]}>
+    <Animated.View
+      style={[
+        styles.headers,
+        {
+          width: spaces.length * laneWidth,
+          transform: [{translateX: Animated.multiply(scrollX, -1)}],
+        },
+      ]}>
+      {spaces.map(({id, name, color, capacity, archived}) => (
+        <View key={id} accessible style={[styles.header, {width: laneWidth}]}>
+          <View style={styles.name}>
+            <ColorDot color={color} />
+            <AppText variant="label" numberOfLines={1}>
+              {name}
+            </AppText>
+          </View>
+          {(archived || capacity !== null) && (
+            <AppText
+              variant="caption"
+              color="textMuted"
+              numberOfLines={1}
+              style={styles.detail}>
+              {archived ? 'Archived' : `up to ${capacity}`}
+            </AppText>
+          )}
+        </View>
+      ))}
+    </Animated.View>
+  </View>
+);
+
+export default LaneHeaders;
+
+const styles = StyleSheet.create({
+  viewport: {overflow: 'hidden'},
+  headers: {flexDirection: 'row'},
+  header: {paddingHorizontal: SPACING.xs, paddingBottom: 6},
+  name: {flexDirection: 'row', alignItems: 'center', gap: 5},
+  detail: {marginLeft: 14},
+});

@@ -1,0 +1,118 @@
+import Ban from 'lucide-react-native/icons/ban';
+import {StyleSheet, View} from 'react-native';
+import Icon from '../../components/Icon';
+import Touchable from '../../components/Touchable';
+import {RADIUS} from '../../constants/theme';
+import {describeDay, type DaySummary} from '../../domain/calendar/monthSummary';
+import type {LocalDate} from '../../domain/time/localDates';
+import type {Space} from '../../domain/types';
+import {useFormatter} from '../../hooks/useFormatter';
+import BookingDot from './BookingDot';
+import BookingShape, {BookingText} from './BookingShape';
+import DayNumber from './DayNumber';
+import GridText from './GridText';
+import Hatching from './Hatching';
+
+const MAX_MARK_COUNT = 4;
+/** The marks that fit beside the count of the others. */
+const OVERFLOW_MARK_COUNTS = {dots: 2, names: 3};
+const MAX_CELL_SIZES = {dots: 120, names: 240};
+
+type MonthDayProps = {
+  date: LocalDate;
+  isToday: boolean;
+  summary: DaySummary;
+  spacesById: Record<string, Space>;
+  marks: 'dots' | 'names';
+  onPress: (date: LocalDate) => void;
+};
+
+const MonthDay = ({
+  date,
+  isToday,
+  summary,
+  spacesById,
+  marks,
+  onPress,
+}: MonthDayProps) => {
+  const {formatDate} = useFormatter();
+  const {bookings, blockCoverage} = summary;
+  const markedBookings =
+    bookings.length > MAX_MARK_COUNT
+      ? bookings.slice(0, OVERFLOW_MARK_COUNTS[marks])
+      : bookings;
+  const overflowCount = bookings.length - markedBookings.length;
+
+  return (
+    <Touchable
+      aria-label={[
+        formatDate(date, 'long'),
+        isToday && 'today',
+        describeDay(summary),
+      ]
+        .filter(Boolean)
+        .join(', ')}
+      onPress={() => onPress(date)}
+      style={styles.cell}>
+      {blockCoverage === 'full' && (
+        <Hatching
+          width={MAX_CELL_SIZES[marks]}
+          height={MAX_CELL_SIZES[marks]}
+        />
+      )}
+      <DayNumber date={date} isToday={isToday} />
+      {blockCoverage === 'partial' && (
+        <View style={styles.blockMark}>
+          <Icon icon={Ban} size={10} color="textMuted" />
+        </View>
+      )}
+      <View style={styles[marks]}>
+        {markedBookings.map(({id, status, spaceId, clientName}) =>
+          marks === 'dots' ? (
+            <BookingDot
+              key={id}
+              status={status}
+              color={spacesById[spaceId]?.color}
+            />
+          ) : (
+            <BookingShape
+              key={id}
+              status={status}
+              color={spacesById[spaceId]?.color}
+              style={styles.name}>
+              <BookingText status={status}>{clientName}</BookingText>
+            </BookingShape>
+          ),
+        )}
+        {overflowCount > 0 && (
+          <GridText isCentered maxFontSizeMultiplier={1}>
+            +{overflowCount}
+          </GridText>
+        )}
+      </View>
+    </Touchable>
+  );
+};
+
+export default MonthDay;
+
+const styles = StyleSheet.create({
+  cell: {
+    flexGrow: 1,
+    alignItems: 'center',
+    margin: 1,
+    paddingTop: 3,
+    borderRadius: RADIUS.field,
+    overflow: 'hidden',
+  },
+  blockMark: {position: 'absolute', top: 2, right: 2},
+  dots: {height: 16, flexDirection: 'row', alignItems: 'center', gap: 2},
+  names: {
+    minHeight: 32,
+    alignSelf: 'stretch',
+    gap: 2,
+    paddingTop: 3,
+    paddingBottom: 8,
+  },
+  name: {paddingHorizontal: 3, paddingVertical: 2},
+});

@@ -1,0 +1,99 @@
+import {View} from 'react-native';
+import AppText from '../../components/AppText';
+import {SPACING, TYPOGRAPHY} from '../../constants/theme';
+import {
+  ALL_SPACES_LABEL,
+  getBlockTitle,
+} from '../../domain/calendar/segmentLabels';
+import {joinDetails} from '../../domain/text';
+import {useFormatter} from '../../hooks/useFormatter';
+import {useLayoutSize} from '../../hooks/useLayoutSize';
+import {createThemedStyles} from '../../hooks/useTheme';
+import BookingShape, {BookingText} from './BookingShape';
+import SegmentButton, {type SegmentProps} from './SegmentButton';
+
+const MIN_NAME_WIDTH = 24;
+const MIN_TIMES_WIDTH = 76;
+
+const WeekSegment = (props: SegmentProps) => {
+  const styles = useStyles();
+  const {formatTimeRange} = useFormatter();
+  const {fontScale} = useLayoutSize();
+  const {segment, space, frame} = props;
+  const hasRoom = (width: number, height: number): boolean =>
+    frame.width >= width * fontScale && frame.height >= height * fontScale;
+  const hasName = hasRoom(MIN_NAME_WIDTH, TYPOGRAPHY.caption.fontSize - 1);
+
+  if (segment.kind === 'block') {
+    return (
+      <SegmentButton {...props}>
+        {hasName && (
+          <View style={styles.body}>
+            <AppText
+              variant="captionStrong"
+              numberOfLines={1}
+              style={styles.blockTitle}>
+              {joinDetails(
+                getBlockTitle(segment.item),
+                !space && ALL_SPACES_LABEL,
+              )}
+            </AppText>
+          </View>
+        )}
+      </SegmentButton>
+    );
+  }
+  if (segment.kind !== 'booking') {
+    return (
+      <View style={[styles.turnaround, frame]}>
+        <View
+          style={[styles.turnaroundLine, {backgroundColor: space?.color}]}
+        />
+      </View>
+    );
+  }
+
+  const {status, clientName} = segment.item;
+  return (
+    <SegmentButton {...props}>
+      <BookingShape
+        status={status}
+        color={space?.color}
+        style={hasName ? styles.body : styles.emptyBody}>
+        {hasName && (
+          <BookingText status={status} ellipsizeMode="clip">
+            {clientName}
+          </BookingText>
+        )}
+        {hasRoom(MIN_TIMES_WIDTH, 2 * TYPOGRAPHY.caption.lineHeight) && (
+          <BookingText status={status} variant="caption">
+            {formatTimeRange(segment.interval)}
+          </BookingText>
+        )}
+      </BookingShape>
+    </SegmentButton>
+  );
+};
+
+export default WeekSegment;
+
+const useStyles = createThemedStyles(colors => ({
+  body: {
+    flex: 1,
+    justifyContent: 'center',
+    paddingLeft: SPACING.xs,
+    paddingRight: 1,
+  },
+  emptyBody: {flex: 1},
+  blockTitle: {
+    flexShrink: 0,
+    alignSelf: 'center',
+    backgroundColor: colors.surfaceMuted,
+  },
+  turnaround: {
+    position: 'absolute',
+    justifyContent: 'center',
+    pointerEvents: 'none',
+  },
+  turnaroundLine: {height: 4, marginHorizontal: -1, opacity: 0.6},
+}));

@@ -1,0 +1,98 @@
+import sumBy from 'lodash/sumBy';
+import {useState} from 'react';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {listDates} from '../../domain/calendar/periods';
+import {listSegments} from '../../domain/calendar/segments';
+import {getVisibleRange} from '../../domain/calendar/timeAxis';
+import {useLayoutSize} from '../../hooks/useLayoutSize';
+import {useWorkspace} from '../../hooks/useWorkspace';
+import {getWeekMetrics} from './gridMetrics';
+import GridScrollView from './GridScrollView';
+import HourLabel from './HourLabel';
+import SwipeArea from './SwipeArea';
+import type {CalendarViewProps} from './types';
+import WeekRow from './WeekRow';
+
+const HOUR_LABEL_WIDTH = 56;
+
+const WeekView = ({
+  date: selectedDate,
+  period,
+  schedule,
+  actions,
+}: CalendarViewProps) => {
+  const {workspace} = useWorkspace();
+  const {width} = useWindowDimensions();
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const {spaces, hiddenBookingCount} = schedule;
+  const days = listDates(period).map(date => ({
+    date,
+    segments: listSegments(schedule, date, workspace.timeZone),
+  }));
+  const weekSegments = days.flatMap(day => day.segments);
+  const metrics = getWeekMetrics(
+    {...useLayoutSize(), width},
+    viewportHeight,
+    spaces.length,
+    getVisibleRange(weekSegments, workspace),
+  );
+  const rows = days.map(day => ({
+    ...day,
+    height: day.segments.some(({item}) => item.spaceId !== null)
+      ? metrics.rowHeight
+      : metrics.emptyRowHeight,
+  }));
+  const selectedRowTop = sumBy(
+    rows.filter(row => row.date < selectedDate),
+    'height',
+  );
+  const selectedRowBottom = sumBy(
+    rows.filter(row => row.date <= selectedDate),
+    'height',
+  );
+  const axisLeft =
+    metrics.dateWidth + metrics.laneLabelWidth - HOUR_LABEL_WIDTH / 2;
+
+  return (
+    <>
+      <View style={styles.axis}>
+        {metrics.tickMinutes.map(minute => (
+          <HourLabel
+            key={minute}
+            minute={minute}
+            left={
+              axisLeft + (minute - metrics.startMinute) * metrics.minuteWidth
+            }
+            top={0}
+            width={HOUR_LABEL_WIDTH}
+          />
+        ))}
+      </View>
+      <GridScrollView
+        date={selectedDate}
+        initialOffset={selectedRowBottom > viewportHeight ? selectedRowTop : 0}
+        hasBookingHint={
+          !!actions.bookSlot && weekSegments.length + hiddenBookingCount === 0
+        }
+        onHeightChange={setViewportHeight}>
+        <SwipeArea onStep={actions.stepPeriod}>
+          {rows.map(row => (
+            <WeekRow
+              key={row.date}
+              {...row}
+              spaces={spaces}
+              metrics={metrics}
+              actions={actions}
+            />
+          ))}
+        </SwipeArea>
+      </GridScrollView>
+    </>
+  );
+};
+
+export default WeekView;
+
+const styles = StyleSheet.create({
+  axis: {height: 22, overflow: 'hidden'},
+});

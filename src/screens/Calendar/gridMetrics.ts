@@ -1,0 +1,106 @@
+/** The sizes of the Day and Week grids, in dp. */
+import {MIN_TOUCH_SIZE} from '../../constants/theme';
+import {DAYS_PER_WEEK} from '../../domain/calendar/periods';
+import type {MinuteRange} from '../../domain/calendar/segments';
+import {
+  listTickMinutes,
+  MINUTES_PER_HOUR,
+} from '../../domain/calendar/timeAxis';
+
+/** For text in a column whose width cannot grow, such as one of seven. */
+export const MAX_GRID_FONT_SCALE = 1.3;
+export const SEGMENT_GAP = 2;
+export const SEGMENT_RADIUS = 6;
+export const WEEK_ROW_PADDING = 3;
+
+/** A quarter of an hour holds one line of caption text. */
+const HOUR_HEIGHT = 68;
+const HOUR_GUTTER_WIDTH = 56;
+const MIN_DAY_LANE_WIDTH = 82;
+
+const DATE_COLUMN_WIDTH = 46;
+const LANE_MARK_WIDTH = 8;
+const LANE_NAME_WIDTH_FRACTION = 0.2;
+const MAX_LANE_NAME_WIDTH = 112;
+/** With more lanes than this, colour alone no longer tells them apart. */
+const MAX_UNNAMED_LANE_COUNT = 4;
+const MIN_WEEK_LANE_HEIGHT = 20;
+const MIN_TICK_SPACING = 46;
+
+type ScreenSize = {width: number; fontScale: number; isWide: boolean};
+
+export type DayMetrics = {
+  gutterWidth: number;
+  laneWidth: number;
+  minuteHeight: number;
+  hasOverflow: boolean;
+};
+
+export type WeekMetrics = MinuteRange & {
+  dateWidth: number;
+  hasLaneNames: boolean;
+  laneLabelWidth: number;
+  minuteWidth: number;
+  tickMinutes: number[];
+  rowHeight: number;
+  /** For a day with nothing in any single lane. Lower than `rowHeight` when the week does not fit. */
+  emptyRowHeight: number;
+};
+
+export const getDayMetrics = (
+  {width, fontScale}: ScreenSize,
+  laneCount: number,
+): DayMetrics => {
+  const gutterWidth =
+    HOUR_GUTTER_WIDTH * Math.min(fontScale, MAX_GRID_FONT_SCALE);
+  const lanesWidth = width - gutterWidth;
+  const laneCapacity = lanesWidth / (MIN_DAY_LANE_WIDTH * fontScale);
+  const hasOverflow = laneCount > laneCapacity;
+  // Half a lane at the edge shows that there are more.
+  const visibleLaneCount = hasOverflow
+    ? Math.round(laneCapacity) - 0.5
+    : laneCount;
+  return {
+    gutterWidth,
+    laneWidth: lanesWidth / visibleLaneCount,
+    minuteHeight: (HOUR_HEIGHT * fontScale) / MINUTES_PER_HOUR,
+    hasOverflow,
+  };
+};
+
+export const getWeekMetrics = (
+  {width, fontScale, isWide}: ScreenSize,
+  viewportHeight: number,
+  laneCount: number,
+  range: MinuteRange,
+): WeekMetrics => {
+  const gridFontScale = Math.min(fontScale, MAX_GRID_FONT_SCALE);
+  const dateWidth = DATE_COLUMN_WIDTH * gridFontScale;
+  const hasLaneNames = laneCount > (isWide ? 1 : MAX_UNNAMED_LANE_COUNT);
+  const laneLabelWidth = hasLaneNames
+    ? Math.min(width * LANE_NAME_WIDTH_FRACTION, MAX_LANE_NAME_WIDTH)
+    : LANE_MARK_WIDTH;
+  const minuteWidth =
+    (width - dateWidth - laneLabelWidth - LANE_MARK_WIDTH) /
+    (range.endMinute - range.startMinute);
+  const fittingRowHeight = Math.max(
+    Math.floor(viewportHeight / DAYS_PER_WEEK),
+    MIN_TOUCH_SIZE * gridFontScale + 2 * WEEK_ROW_PADDING,
+  );
+  return {
+    ...range,
+    dateWidth,
+    hasLaneNames,
+    laneLabelWidth,
+    minuteWidth,
+    tickMinutes: listTickMinutes(
+      range,
+      (MIN_TICK_SPACING * gridFontScale) / minuteWidth,
+    ),
+    rowHeight: Math.max(
+      fittingRowHeight,
+      laneCount * MIN_WEEK_LANE_HEIGHT * fontScale + 2 * WEEK_ROW_PADDING,
+    ),
+    emptyRowHeight: fittingRowHeight,
+  };
+};

@@ -1,0 +1,44 @@
+import isEqual from 'lodash/isEqual';
+import {put, select} from 'typed-redux-saga';
+import * as blocksApi from '../../api/blocks';
+import type {BlockCreate} from '../../api/schema';
+import type {LocalDate} from '../../domain/time/localDates';
+import type {Block} from '../../domain/types';
+import {rowsDeleted, rowsReceived} from '../cache/slice';
+import type {Saga} from '../effects';
+import {writeToWorkspace} from '../requests';
+import {selectGroupBlocks} from './selectors';
+
+export function* deleteBlockGroup({id, groupId}: Block): Saga {
+  yield* writeToWorkspace(blocksApi.deleteBlockGroup, id);
+  const blocks = yield* select(selectGroupBlocks, groupId);
+  yield* put(rowsDeleted(blocks.map(block => block.id)));
+}
+
+export function* deleteBlockDate({id}: Block, date: LocalDate): Saga {
+  const blocks = yield* writeToWorkspace(blocksApi.deleteBlockDate, id, date);
+  yield* put(rowsReceived({blocks}));
+  yield* put(rowsDeleted([id]));
+}
+
+function* saveBlocks(fields: BlockCreate): Saga<Block[]> {
+  const blocks = yield* writeToWorkspace(blocksApi.createBlocks, fields);
+  yield* put(rowsReceived({blocks}));
+  return blocks;
+}
+
+/**
+ * Any of `earlierAttempts`, which share `fields.groupId`, may have been saved. The server then
+ * returns those blocks unchanged, so they are replaced if the user has changed the form since.
+ */
+export function* createBlocks(
+  fields: BlockCreate,
+  earlierAttempts: BlockCreate[],
+): Saga<Block[]> {
+  const blocks = yield* saveBlocks(fields);
+  if (earlierAttempts.every(attempt => isEqual(attempt, fields))) {
+    return blocks;
+  }
+  yield* deleteBlockGroup(blocks[0]);
+  return yield* saveBlocks(fields);
+}
