@@ -97,9 +97,10 @@ def test_malformed_first_message_closes_with_4400(server, owner, message):
         assert receive_until_closed(socket) == ([], 4400)
 
 
-def test_invalid_token_closes_with_4401(server, owner):
+@pytest.mark.parametrize("token", ["", "invalid", "é.é.é"])
+def test_invalid_token_closes_with_4401(server, owner, token):
     with connect_socket(server, owner.workspace_id) as socket:
-        send_token(socket, "invalid")
+        send_token(socket, token)
 
         assert receive_until_closed(socket) == ([], 4401)
 
@@ -173,3 +174,16 @@ def test_unreachable_database_closes_with_1013(settings, owner):
         send_token(socket, owner.token)
 
         assert receive_until_closed(socket) == ([], 1013)
+
+
+def test_disconnect_removes_the_subscription(client, owner):
+    registry = client.app_state["subscription_registry"]
+    with client.websocket_connect(f"{owner.path_prefix}/revision-stream") as socket:
+        socket.send_json({"token": owner.token})
+        socket.receive_json()
+        assert registry.subscriptions_by_topic != {}
+
+    # A request lets the event loop finish the cancelled stream.
+    client.get("/health")
+
+    assert registry.subscriptions_by_topic == {}
