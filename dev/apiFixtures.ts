@@ -4,6 +4,7 @@ import {randomInt, randomUUID} from 'node:crypto';
 import {verifyCode} from '../src/api/auth';
 import {createBooking} from '../src/api/bookings';
 import {createApiClient, type ApiClient} from '../src/api/client';
+import {createInvite, redeemInvite} from '../src/api/invites';
 import type {
   BookingCreate,
   BookingResponse,
@@ -12,11 +13,13 @@ import type {
 import {getSnapshot} from '../src/api/sync';
 import {updateProfile} from '../src/api/users';
 import {createWorkspace} from '../src/api/workspaces';
+import type {AssignableRole} from '../src/domain/roles';
 import {DEV_CODE} from './testLogins';
 
 export type Connection = {apiUrl: string; httpAdapter?: AxiosAdapter};
 export type TestAccount = {client: ApiClient; token: string};
 export type TestVenue = TestAccount & {workspaceId: string; spaceIds: string[]};
+export type TestMember = TestAccount & {memberId: string};
 
 export const signInThroughApi = async (
   connection: Connection,
@@ -62,6 +65,19 @@ export const createTestVenue = async (
     .sort((first, second) => first.sortIndex - second.sortIndex)
     .map(space => space.id);
   return {...account, workspaceId, spaceIds};
+};
+
+/** A new account that joins `venue` with an invite from its owner. */
+export const createTestMember = async (
+  connection: Connection,
+  venue: TestVenue,
+  role: AssignableRole = 'staff',
+  displayName = 'Dana Kim',
+): Promise<TestMember> => {
+  const account = await createAccount(connection, displayName);
+  const {code} = await createInvite(venue.client, venue.workspaceId, role);
+  const {id: memberId} = await redeemInvite(account.client, {code});
+  return {...account, memberId};
 };
 
 /** By default, 14:00 to 16:00 UTC on 12 June 2027 in the first space. */

@@ -1,3 +1,4 @@
+import MyAssignmentsScreen from '../screens/Assignments/MyAssignmentsScreen';
 import BookingDetailScreen from '../screens/BookingDetail/BookingDetailScreen';
 import WorkspaceLoader from '../screens/Common/WorkspaceLoader';
 import {SETTINGS_SCREENS} from './settingsScreens';
@@ -10,6 +11,7 @@ const WorkspaceNavigator = () => (
     <Stack.Navigator screenOptions={STACK_OPTIONS}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="BookingDetail" component={BookingDetailScreen} />
+      <Stack.Screen name="MyAssignments" component={MyAssignmentsScreen} />
       {SETTINGS_SCREENS}
     </Stack.Navigator>
   </WorkspaceLoader>

@@ -1,5 +1,5 @@
 import mapValues from 'lodash/mapValues';
-import type {ChangesResponse} from '../../src/api/schema';
+import type {ChangesResponse, InviteResponse} from '../../src/api/schema';
 import type {Workspace} from '../../src/domain/types';
 
 export type Tables = Omit<
@@ -20,6 +20,7 @@ export class FakeWorkspace {
     bookings: [],
     blocks: [],
   };
+  invites: InviteResponse[] = [];
   purgedRevision = 0;
   private tombstones: SyncedRow[] = [];
 

@@ -62,6 +62,21 @@ export const requireAccount = ({
   return account;
 };
 
+export const requireMembership = (
+  request: FakeRequest<unknown>,
+  workspaceId: string,
+) => {
+  const account = requireAccount(request);
+  const workspace = request.database.workspaces.find(
+    ({details}) => details.id === workspaceId,
+  );
+  const member = workspace && findActiveMember(workspace, account);
+  if (!workspace || !member) {
+    throw new HttpError(404, 'workspace_not_found');
+  }
+  return {workspace, member};
+};
+
 /** The path in `template` is relative to `/workspaces/:workspaceId`. */
 export const defineWorkspaceRoute = <Body>(
   template: string,
@@ -70,17 +85,11 @@ export const defineWorkspaceRoute = <Body>(
   const [method, path = ''] = template.split(' ');
   return defineRoute<Body>(
     `${method} /workspaces/:workspaceId${path}`,
-    request => {
-      const account = requireAccount(request);
-      const workspace = request.database.workspaces.find(
-        ({details}) => details.id === request.params.workspaceId,
-      );
-      const member = workspace && findActiveMember(workspace, account);
-      if (!workspace || !member) {
-        throw new HttpError(404, 'workspace_not_found');
-      }
-      return handle({...request, workspace, member});
-    },
+    request =>
+      handle({
+        ...request,
+        ...requireMembership(request, request.params.workspaceId),
+      }),
   );
 };
 

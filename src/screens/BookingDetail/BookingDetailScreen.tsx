@@ -3,6 +3,7 @@ import type {Booking} from '../../domain/types';
 import type {ScreenProps} from '../../navigation/types';
 import {selectBookingById} from '../../store/cache/selectors';
 import {useAppSelector} from '../../store/hooks';
+import WorkersCard from '../Assignments/WorkersCard';
 import OfflineBanner from '../Common/OfflineBanner';
 import BookingHeading from './BookingHeading';
 import ClientCard from './ClientCard';
@@ -22,6 +23,7 @@ const BookingDetail = ({booking}: BookingDetailProps) => {
       <ContactButtons booking={booking} />
       <EventFacts booking={booking} />
       <NotesCard booking={booking} />
+      <WorkersCard booking={booking} />
       <ClientCard booking={booking} />
       <HistoryCard booking={booking} />
     </StackScreen>

@@ -9,6 +9,7 @@ import {useSchedule} from '../../hooks/useSchedule';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import {selectToday} from '../../store/cache/selectors';
 import {useAppSelector} from '../../store/hooks';
+import TodayAssignments from '../Assignments/TodayAssignments';
 import QuickBookingSheet from '../BookingForm/QuickBookingSheet';
 import OfflineBanner from '../Common/OfflineBanner';
 import SyncRefreshControl from '../Common/SyncRefreshControl';
@@ -45,6 +46,7 @@ const TodayScreen = () => {
             <TodayEvents bookings={bookings} />
           </>
         )}
+        <TodayAssignments />
       </ScrollView>
       {isQuickBookingOpen && (
         <QuickBookingSheet onClose={() => setIsQuickBookingOpen(false)} />

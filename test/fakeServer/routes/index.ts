@@ -1,13 +1,21 @@
 import {ACCOUNT_ROUTES} from './accounts';
 import {BLOCK_ROUTES} from './blocks';
 import {BOOKING_ROUTES} from './bookings';
+import {INVITE_ROUTES} from './invites';
+import {MEMBER_ROUTES} from './members';
+import {SETTINGS_ROUTES} from './settings';
 import {SYNC_ROUTES} from './sync';
+import {WORKER_ROUTES} from './workers';
 import {WORKSPACE_ROUTES} from './workspaces';
 
 export const ROUTES = [
   ...ACCOUNT_ROUTES,
   ...BLOCK_ROUTES,
   ...BOOKING_ROUTES,
+  ...INVITE_ROUTES,
+  ...MEMBER_ROUTES,
+  ...SETTINGS_ROUTES,
   ...SYNC_ROUTES,
+  ...WORKER_ROUTES,
   ...WORKSPACE_ROUTES,
 ];

@@ -1,0 +1,85 @@
+import {useNavigation} from '@react-navigation/native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import Clock from 'lucide-react-native/icons/clock';
+import {memo} from 'react';
+import {StyleSheet, View} from 'react-native';
+import AppText from '../../components/AppText';
+import Card from '../../components/Card';
+import Icon from '../../components/Icon';
+import Tag from '../../components/Tag';
+import Touchable from '../../components/Touchable';
+import {RADIUS, SPACING} from '../../constants/theme';
+import type {ScheduledAssignment} from '../../domain/assignments';
+import {STATUS_LABELS, describeBooking} from '../../domain/bookingLabels';
+import {formatCount, joinDetails} from '../../domain/text';
+import {parseInterval} from '../../domain/time/intervals';
+import {toWallTime} from '../../domain/time/zonedTime';
+import {useFormatter} from '../../hooks/useFormatter';
+import {selectSpaceById, selectTimeZone} from '../../store/cache/selectors';
+import {useAppSelector} from '../../store/hooks';
+
+type AssignmentCardProps = {assignment: ScheduledAssignment};
+
+const AssignmentCard = ({assignment: {booking, task}}: AssignmentCardProps) => {
+  const navigation = useNavigation();
+  const formatter = useFormatter();
+  const timeZone = useAppSelector(selectTimeZone);
+  const space = useAppSelector(state =>
+    selectSpaceById(state, booking.spaceId),
+  );
+  const interval = parseInterval(booking);
+  const {date} = toWallTime(interval.start, timeZone);
+
+  return (
+    <Touchable
+      aria-label={`${task ?? 'Assigned'}: ${describeBooking(booking, space, formatter)}`}
+      onPress={() =>
+        navigation.navigate('BookingDetail', {bookingId: booking.id})
+      }>
+      <Card style={styles.card}>
+        <View style={[styles.spaceBar, {backgroundColor: space?.color}]} />
+        <View style={styles.details}>
+          <AppText variant="subheading" isTabular>
+            {formatter.formatRelativeDate(date)},{' '}
+            {formatter.formatTimeRange(interval)}
+          </AppText>
+          <AppText variant="detail" color="textMuted" numberOfLines={2}>
+            {joinDetails(
+              booking.clientName,
+              space?.name,
+              formatCount(booking.guestCount, 'guest'),
+            )}
+          </AppText>
+          <View style={styles.tags}>
+            {task !== null && (
+              <View style={styles.tag}>
+                <Tag label={task} tone="primary" icon={ClipboardCheck} />
+              </View>
+            )}
+            {booking.status === 'pending' && (
+              <View style={styles.tag}>
+                <Tag
+                  label={STATUS_LABELS.pending}
+                  tone="warning"
+                  icon={Clock}
+                />
+              </View>
+            )}
+          </View>
+        </View>
+        <Icon icon={ChevronRight} color="textMuted" />
+      </Card>
+    </Touchable>
+  );
+};
+
+export default memo(AssignmentCard);
+
+const styles = StyleSheet.create({
+  card: {flexDirection: 'row', alignItems: 'center', gap: SPACING.md},
+  spaceBar: {width: 4, alignSelf: 'stretch', borderRadius: RADIUS.pill},
+  details: {flex: 1},
+  tags: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 6},
+  tag: {maxWidth: '100%', marginTop: 6},
+});
