@@ -4,6 +4,7 @@ import {
 } from '@react-navigation/bottom-tabs';
 import {useDispatch} from 'react-redux';
 import CalendarScreen from '../screens/Calendar/CalendarScreen';
+import SettingsScreen from '../screens/Settings/SettingsScreen';
 import TodayScreen from '../screens/Today/TodayScreen';
 import {syncRequested} from '../store/sync/slice';
 import TabBar from './TabBar';
@@ -22,6 +23,7 @@ const TabNavigator = () => {
       screenListeners={{focus: () => dispatch(syncRequested())}}>
       <Tab.Screen name="Today" component={TodayScreen} />
       <Tab.Screen name="Calendar" component={CalendarScreen} />
+      <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );
 };
