@@ -107,6 +107,9 @@ class RandomWriter:
         body = self.choose_item([{"archived": not space["archived"]}, {"cleanupMinutes": 30}])
         return self.owner.patch(f"/spaces/{space['id']}", json=body)
 
+    def send_turnaround_update(self):
+        return self.owner.post(f"/spaces/{self.choose_id('spaces')}/apply-turnaround", json={})
+
     def send_event_type_create(self):
         return self.owner.post("/event-types", json={"name": self.generate_name()})
 
