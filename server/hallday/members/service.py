@@ -3,7 +3,7 @@ from uuid import UUID
 from sqlalchemy import delete, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from hallday.calendar_feeds.models import CalendarFeed
+from hallday.calendar_feeds.service import revoke_feed
 from hallday.errors import InvalidFieldError, NotFoundError
 from hallday.invites.models import Invite
 from hallday.members.errors import OwnershipTransferRequiredError
@@ -76,6 +76,8 @@ async def update_member(
     check_is_not_owner(member)
     if "role" in changes.model_fields_set and changes.role != member.role:
         set_role(member, changes.role)
+        # Otherwise a demoted manager's calendar link would work again after a promotion.
+        await revoke_feed(context.session, member)
     update_row(context, member, changes)
     return member
 
@@ -88,7 +90,7 @@ async def deactivate_member(context: WorkspaceContext, member: Member) -> None:
         worker.member_id = None
         stamp_row(context, worker)
     # Otherwise the old calendar link would work again if the member rejoined.
-    await context.session.execute(delete(CalendarFeed).where(CalendarFeed.member_id == member.id))
+    await revoke_feed(context.session, member)
     # A former owner knows the codes that they created, and could rejoin with one.
     await context.session.execute(
         delete(Invite).where(Invite.created_by == member.id, Invite.used_by.is_(None))

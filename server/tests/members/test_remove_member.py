@@ -8,7 +8,7 @@ from tests.support.factories import (
     get_revision,
     list_june_bookings,
 )
-from tests.support.team import create_worker, remove_member
+from tests.support.team import create_invite_code, create_worker, post_join, remove_member
 
 
 @pytest.fixture
@@ -59,3 +59,13 @@ def test_owner_cannot_leave(owner):
     response = owner.delete(f"/members/{owner.member_id}")
 
     assert get_error(response) == (409, "ownership_transfer_required")
+
+
+def test_calendar_link_stays_revoked_after_a_rejoin(client, database, owner):
+    manager = add_member(database, owner, "manager")
+    url = read_json(manager.post("/calendar-feed"))["url"]
+    remove_member(owner, manager)
+
+    post_join(manager.account, create_invite_code(owner, "manager")).raise_for_status()
+
+    assert get_error(client.get(url)) == (404, "not_found")

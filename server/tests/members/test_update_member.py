@@ -66,3 +66,13 @@ def test_removed_member_cannot_be_edited(owner, staff):
     remove_member(owner, staff)
 
     assert get_error(patch_member(owner, staff, canBook=True)) == (404, "not_found")
+
+
+def test_calendar_link_from_before_a_demotion_stays_revoked(client, database, owner):
+    manager = add_member(database, owner, "manager")
+    url = read_json(manager.post("/calendar-feed"))["url"]
+    patch_member(owner, manager, role="staff")
+
+    patch_member(owner, manager, role="manager").raise_for_status()
+
+    assert get_error(client.get(url)) == (404, "not_found")
