@@ -6,6 +6,7 @@ import psycopg
 from sqlalchemy import make_url, select
 from sqlalchemy.schema import CreateSchema
 
+from dev.demo.attachments import create_demo_attachments
 from dev.demo.bookings import create_demo_bookings
 from dev.demo.reminders import create_demo_reminders
 from dev.demo.team import create_demo_team
@@ -45,5 +46,6 @@ async def load_demo_data_once(settings: Settings, now: datetime) -> None:
             await create_demo_bookings(context)
             await create_demo_team(context)
             await create_demo_reminders(context)
+            await create_demo_attachments(context, settings.upload_directory)
             await session.commit()
     await engine.dispose()
