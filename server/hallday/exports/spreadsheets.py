@@ -101,6 +101,13 @@ def write_csv(data: ExportData) -> bytes:
     return output.getvalue().encode("utf-8-sig")
 
 
+def is_plain_value(value: ExportValue) -> bool:
+    """Whether openpyxl writes `value` correctly without a `Cell`, which is slow to style."""
+    if isinstance(value, str):
+        return value[0].isalpha() and escape_xlsx_text(value) == value
+    return type(value) not in NUMBER_FORMATS
+
+
 def build_cell(sheet: Worksheet, value: ExportValue) -> Cell:
     cell = WriteOnlyCell(sheet)
     if isinstance(value, str):
@@ -125,7 +132,7 @@ def write_xlsx(data: ExportData) -> bytes:
         cell.font = Font(name="Calibri", size=11, bold=True)
     sheet.append(header_cells)
     for row in generate_rows(data):
-        sheet.append([None if value is None else build_cell(sheet, value) for value in row])
+        sheet.append([item if is_plain_value(item) else build_cell(sheet, item) for item in row])
     output = io.BytesIO()
     workbook.save(output)
     return output.getvalue()

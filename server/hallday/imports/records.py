@@ -1,5 +1,7 @@
 """Maps a table's columns to fields, and its rows to records."""
 
+import re
+import unicodedata
 from dataclasses import dataclass
 
 from openpyxl.utils import get_column_letter
@@ -14,6 +16,7 @@ from hallday.imports.schemas import ImportColumn
 TEXT_FIELDS: set[ImportField] = {"space", "clientName", "clientPhone", "eventType", "notes"}
 # What people type into a cell of any other field to leave it empty.
 PLACEHOLDERS = {"", "-", "--", "–", "—", "?", "n/a", "#n/a", "na", "none", "null", "tbc", "tbd"}
+TOTAL_LABEL = re.compile(r"\s*((grand |sub-?)?totals?|sum):?\s*", re.IGNORECASE)
 
 
 @dataclass(frozen=True, slots=True)
@@ -87,8 +90,17 @@ def clean_cell(field: ImportField, cell: Cell) -> Cell | None:
     text = unescape_formula(cell)
     if field in TEXT_FIELDS:
         return (text if field == "notes" else text.strip()) or None
-    text = " ".join(text.split())
+    text = " ".join(unicodedata.normalize("NFKC", text).split())
     return None if text.lower() in PLACEHOLDERS else text
+
+
+def is_total_row(cells: list[Cell], columns: list[ImportColumn]) -> bool:
+    """A row that sums the others has no date, unlike a booking for a client named Total."""
+    has_date = any(
+        column.field in ("date", "start") and any(map(str.isdigit, str(cell)))
+        for column, cell in zip(columns, cells, strict=False)
+    )
+    return not has_date and any(TOTAL_LABEL.fullmatch(str(cell)) for cell in cells)
 
 
 def build_records(table: Table, columns: list[ImportColumn]) -> list[Record]:
@@ -104,4 +116,5 @@ def build_records(table: Table, columns: list[ImportColumn]) -> list[Record]:
             has_extra_cells=any(map(is_filled, cells[max_cell_count:])),
         )
         for row_number, cells in table.rows
+        if not is_total_row(cells, columns)
     ]

@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass
 from datetime import UTC, date, datetime, time, timedelta
+from functools import lru_cache
 from zoneinfo import ZoneInfo
 
 from hallday.bookings.rules import TIME_STEP_MINUTES
@@ -45,6 +46,7 @@ def read_date_and_times(
     return read_date(record, field, date_text, conventions), times
 
 
+@lru_cache(maxsize=1024)
 def build_instant(
     local_date: date, time_of_day: TimeOfDay, zone: ZoneInfo, field: ImportField
 ) -> datetime:
@@ -80,6 +82,9 @@ def read_boundary(
     local_date, date_cell_times = read_date_and_times(record, date_field, conventions)
     if local_date is None and date_field in record.cells:
         raise InvalidRowError("invalid_value", date_field)
+    if "endDate" not in record.cells and not any(item.since_midnight for item in date_cell_times):
+        # Many programs write a plain date with the time 00:00.
+        return local_date, times
     return local_date, times or date_cell_times
 
 

@@ -1,12 +1,11 @@
 import asyncio
 from uuid import UUID
 
-from hallday.bookings.models import Booking
 from hallday.event_types.models import EventType
-from hallday.history.service import record_history
 from hallday.imports.classification import classify_drafts
 from hallday.imports.drafts import Draft
 from hallday.imports.event_types import EventTypeIndex
+from hallday.imports.insertion import insert_bookings
 from hallday.imports.parsing import ParsedFile, parse_table
 from hallday.imports.readers.process import read_file_in_process
 from hallday.imports.responses import build_response
@@ -22,9 +21,6 @@ from hallday.workspaces.context import (
     load_write_context,
 )
 
-# Other requests run on the event loop between two batches.
-INSERT_BATCH_SIZE = 250
-
 
 async def parse_upload(context: WorkspaceContext, request: ImportRequest) -> ParsedFile:
     """Holds no lock, and no pooled connection."""
@@ -34,19 +30,6 @@ async def parse_upload(context: WorkspaceContext, request: ImportRequest) -> Par
     today = context.now.astimezone(context.workspace.zone).date()
     table = await read_file_in_process(await request.file.read(), request.sheet_name, today)
     return await asyncio.to_thread(parse_table, context, table, spaces, request)
-
-
-async def insert_bookings(
-    context: WorkspaceContext, bookings: list[Booking], event_types: EventTypeIndex
-) -> None:
-    for event_type in event_types.new_types.values():
-        add_row(context, event_type)
-    await context.session.flush()
-    for offset in range(0, len(bookings), INSERT_BATCH_SIZE):
-        for booking in bookings[offset : offset + INSERT_BATCH_SIZE]:
-            add_row(context, booking)
-            record_history(context, booking, "imported")
-        await context.session.flush()
 
 
 async def import_file(
@@ -65,8 +48,11 @@ async def import_file(
 
     created_count = 0
     if not request.dry_run:
+        for event_type in event_types.new_types.values():
+            add_row(context, event_type)
+        await context.session.flush()
         bookings = [draft.booking for draft in drafts if draft.status == "ready"]
-        await insert_bookings(context, bookings, event_types)
+        await insert_bookings(context, bookings)
         created_count = len(bookings)
     # Releases the lock before the response is built.
     await context.session.commit()

@@ -14,7 +14,9 @@ from hallday.spaces.models import Space
 
 
 def normalize_name(name: str) -> str:
-    return " ".join(unicodedata.normalize("NFKC", name).casefold().split())
+    """Ignore case, spacing, the style of apostrophes and a final full stop."""
+    text = unicodedata.normalize("NFKC", name).casefold().replace("’", "'")
+    return " ".join(text.split()).removesuffix(".")
 
 
 @dataclass(frozen=True)

@@ -126,3 +126,17 @@ def test_event_text_and_status_become_the_bookings(owner):
 
     assert (booking["clientName"], booking["status"]) == ("Yoga", "confirmed")
     assert booking["notes"] == "Mats, blocks\nTea"
+
+
+@pytest.mark.parametrize("line_end", ["\n", "\r", "  \r\n"])
+def test_line_endings_give_the_same_event(owner, line_end):
+    content = build_ics(build_event(JUNE_START, ONE_HOUR)).replace("\r\n", line_end)
+
+    assert list_booking_values(preview_import(owner, content), "clientName") == ["Yoga"]
+
+
+@pytest.mark.parametrize("folded_summary", [b"Jos\xc3\r\n \xa9 Ruiz", b"Jos\xc3\xa9 \r\n Ruiz"])
+def test_folded_line_is_joined_exactly(owner, folded_summary):
+    content = build_ics(build_event(JUNE_START, ONE_HOUR)).encode().replace(b"Yoga", folded_summary)
+
+    assert list_booking_values(preview_import(owner, content), "clientName") == ["José Ruiz"]

@@ -113,3 +113,9 @@ def test_time_that_a_clock_change_skips_is_invalid(owner):
     row = preview_row(member, date="2027-03-28", start="02:30")
 
     assert get_reason(row) == ("skipped_time", "start", "02:30")
+
+
+def test_midnight_in_the_date_cell_does_not_replace_a_missing_start(owner):
+    row = preview_row(owner, date="2027-06-13 00:00:00", start="")
+
+    assert get_reason(row) == ("missing_value", "start", None)

@@ -81,10 +81,10 @@ def test_file_without_a_header_keeps_its_first_row(owner):
 
 
 def test_space_names_are_listed_with_their_match(owner):
-    content = build_csv({"space": " GARDEN "}, {"space": "Loft"}, {"space": "Loft"})
+    content = build_csv({"space": " GARDEN. "}, {"space": "Loft"}, {"space": "Loft"})
 
     assert preview_import(owner, content)["spaces"] == [
-        {"name": "GARDEN", "rowCount": 1, "spaceId": owner.space_ids[1]},
+        {"name": "GARDEN.", "rowCount": 1, "spaceId": owner.space_ids[1]},
         {"name": "Loft", "rowCount": 2, "spaceId": None},
     ]
 

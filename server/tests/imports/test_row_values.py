@@ -55,7 +55,7 @@ def test_missing_guest_count_is_set_to_one(owner):
     assert (row["booking"]["guestCount"], row["adjustments"]) == (1, ["guest_count_defaulted"])
 
 
-@pytest.mark.parametrize("guests", ["1200", "1,200", "1.200", "1200.0", "1200 pax"])
+@pytest.mark.parametrize("guests", ["1200", "1,200", "1.200", "1200.0", "1200 pax", "１２００"])
 def test_guest_count_forms_give_the_same_count(owner, guests):
     assert preview_row(owner, guests=guests)["booking"]["guestCount"] == 1200
 

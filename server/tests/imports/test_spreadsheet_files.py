@@ -100,3 +100,9 @@ def test_sheet_name_chooses_another_sheet(owner):
     result = preview_import(owner, content, sheetName="July")
 
     assert list_booking_values(result, "clientName") == ["Omar"]
+
+
+def test_total_row_is_skipped_and_a_client_named_total_is_not(owner):
+    content = build_csv({"client": "Total"}) + "Total;;;;;30\n"
+
+    assert list_booking_values(preview_import(owner, content), "clientName") == ["Total"]

@@ -1,5 +1,6 @@
 """Chooses a reader by the file's content, since names and media types are unreliable."""
 
+import re
 from datetime import date
 
 import charset_normalizer
@@ -11,6 +12,8 @@ from hallday.imports.readers.xlsx_reader import read_xlsx
 
 ZIP_SIGNATURE = b"PK\x03\x04"
 ICS_SIGNATURE = "BEGIN:VCALENDAR"
+# Some calendars fold a long line between the bytes of one UTF-8 character.
+FOLD_INSIDE_CHARACTER = re.compile(rb"\r?\n[ \t](?=[\x80-\xbf])")
 # The signatures of PDF, and of the container of XLS and of password-protected XLSX.
 UNSUPPORTED_SIGNATURES = (b"%PDF", b"\xd0\xcf\x11\xe0")
 ENCODINGS = ["utf_8", "utf_16", "utf_16_le", "utf_16_be", "utf_32", "cp1252", "cp1251"]
@@ -35,7 +38,8 @@ def read_file(content: bytes, sheet_name: str | None, today: date) -> Table:
     try:
         if content.startswith(ZIP_SIGNATURE):
             return read_xlsx(content, sheet_name)
-        text = decode_text(content)
+        is_ics_bytes = ICS_SIGNATURE.encode() in content[:32]
+        text = decode_text(FOLD_INSIDE_CHARACTER.sub(b"", content) if is_ics_bytes else content)
         if text.lstrip()[: len(ICS_SIGNATURE)].upper() == ICS_SIGNATURE:
             return read_ics(text.lstrip(), today)
         return read_csv(text)

@@ -1,5 +1,6 @@
 """Turns a calendar into a table with one row for each occurrence of each event."""
 
+import re
 from collections import defaultdict
 from collections.abc import Iterator
 from datetime import date, datetime, time, timedelta
@@ -22,6 +23,8 @@ ENDLESS_MONTHS_AHEAD = 24
 FIRST_DATE = date(1900, 1, 1)
 LAST_DATE = date(2200, 1, 1)
 MAX_STARTS_PER_HOUR = 4
+# icalendar refuses a lone CR, and spaces after a value. Spaces before a folded line are text.
+LINE_END = re.compile(r"(?<! ) *+(?>\r\n|\r|\n)(?![ \t])|\r\n?")
 
 
 def list_values(component: Component, name: str) -> list[object]:
@@ -92,20 +95,33 @@ def get_last_date(events: list[Event], today: date) -> date:
     return today + relativedelta(months=ENDLESS_MONTHS_AHEAD) if is_endless else LAST_DATE
 
 
-def expand_events(calendar: Calendar, events: list[Event], today: date) -> Iterator[list[Cell]]:
+def list_occurrences(calendar: Calendar, events: list[Event], today: date) -> list[Event]:
+    if not any(map(needs_expansion, events)):
+        return events
     last_date = get_last_date(events, today)
     for event in events:
         check_occurrence_count(event, last_date)
+    # The copy keeps X-WR-TIMEZONE, the zone of Google's recurrences and floating times.
+    series_calendar = calendar.copy()
+    series_calendar.subcomponents = [*events]
+    return list(recurring_ical_events.of(series_calendar).between(FIRST_DATE, last_date))
+
+
+def needs_expansion(event: Event) -> bool:
+    start = event.start
+    is_floating = isinstance(start, datetime) and start.tzinfo is None
+    return is_floating or any(name in event for name in ("RRULE", "RDATE", "RECURRENCE-ID"))
+
+
+def expand_events(calendar: Calendar, events: list[Event], today: date) -> Iterator[list[Cell]]:
+    for event in events:
         # The expansion would swap the two.
         if event.end < event.start:
             yield build_row(event, str(event.start), str(event.end), "")
             return
     zone_name = max(map(find_unknown_zone, events))
-    # The copy keeps X-WR-TIMEZONE, which Google's recurrences depend on.
-    series_calendar = calendar.copy()
-    series_calendar.subcomponents = [*events]
-    for occurrence in recurring_ical_events.of(series_calendar).between(FIRST_DATE, last_date):
-        start, end = occurrence["DTSTART"].dt, occurrence["DTEND"].dt
+    for occurrence in list_occurrences(calendar, events, today):
+        start, end = occurrence.start, occurrence.end
         if not isinstance(end, datetime):
             # An all-day event's DTEND is exclusive; a table's last date is inclusive.
             end = max(start, end - timedelta(days=1))
@@ -128,7 +144,7 @@ def generate_rows(calendars: list[Calendar], today: date) -> Iterator[list[Cell]
 def read_ics(text: str, today: date) -> Table:
     # Empties icalendar's process-wide cache, where an earlier file may have defined the same TZID.
     tzp.use_zoneinfo()
-    calendars = Calendar.from_ical(text.encode(), multiple=True)
+    calendars = Calendar.from_ical(LINE_END.sub("\n", text).encode(), multiple=True)
     if not calendars:
         raise UnreadableFileError("file ends before END:VCALENDAR")
     return Table("ics", HEADER, collect_rows(enumerate(generate_rows(calendars, today), start=1)))

@@ -4,6 +4,7 @@ import re
 from dataclasses import dataclass, replace
 from datetime import datetime, timedelta, tzinfo
 from decimal import Decimal
+from functools import lru_cache
 
 from hallday.imports.readers.table import Cell
 
@@ -94,6 +95,11 @@ def split_date_and_times(cell: Cell) -> tuple[str, list[TimeOfDay]]:
         return text, []
     if SERIAL_NUMBER_WITH_TIME.fullmatch(text) or (isinstance(cell, Decimal) and 0 < cell < 1):
         return split_serial_number(Decimal(text.replace(",", ".")))
+    return split_text(text)
+
+
+@lru_cache(maxsize=8192)
+def split_text(text: str) -> tuple[str, list[TimeOfDay]]:
     if times := parse_times(text):
         return "", times
     if match := DATE_AND_TIME.fullmatch(text):
