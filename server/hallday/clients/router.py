@@ -14,7 +14,7 @@ router = create_workspace_router("clients")
 
 @router.get("/clients")
 async def suggest_clients(query: Name, context: ReadContext) -> list[ClientResponse]:
-    """List up to eight clients whose name contains every word of `query`.
+    """List up to eight clients whose name contains `query`.
 
     Names with a word that starts with `query` come first, then the most recently booked.
     """

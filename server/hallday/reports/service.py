@@ -57,6 +57,7 @@ async def build_report(context: WorkspaceContext, time_range: TimeRange) -> list
         .join_from(Booking, Space)
         .where(
             Booking.workspace_id == context.workspace.id,
+            Space.workspace_id == context.workspace.id,
             Booking.deleted_at.is_(None),
             Booking.start >= time_range.start,
             Booking.start < time_range.end,

@@ -7,6 +7,7 @@ from hallday.bookings.queries import RESPONSE_ROWS, fetch_bookings
 from hallday.bookings.rules import MAX_DURATION_DAYS
 from hallday.bookings.schemas import BookingResponse
 from hallday.paging import Page
+from hallday.search.planning import force_custom_plans
 from hallday.workspaces.context import WorkspaceContext
 
 
@@ -30,10 +31,11 @@ async def list_matching_bookings(
         upcoming_ids.order_by(Booking.start, Booking.id),
         past_ids.order_by(Booking.start.desc(), Booking.id),
     )
-    return await fetch_bookings(
-        context,
+    query = (
         RESPONSE_ROWS.where(Booking.id.in_(nearest_ids))
         .order_by(case((is_upcoming, Booking.start)).nulls_last(), Booking.start.desc(), Booking.id)
         .offset(page.offset)
-        .limit(page.limit),
+        .limit(page.limit)
     )
+    async with force_custom_plans(context.session):
+        return await fetch_bookings(context, query)

@@ -75,3 +75,9 @@ def test_client_bookings_match_the_whole_name(owner, clock):
     response = owner.get("/clients/bookings", params={"clientName": "Zoe Lee"})
 
     assert read_json(response) == bookings[:2]
+
+
+def test_one_ideograph_suggests_a_client(owner, clock):
+    create_client_bookings(owner, clock, ["李明", "王芳"])
+
+    assert suggest_names(owner, "李") == ["李明"]
