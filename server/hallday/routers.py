@@ -4,6 +4,7 @@ from hallday.activity.router import router as activity_router
 from hallday.assignments.router import router as assignments_router
 from hallday.attachments.router import router as attachments_router
 from hallday.auth.router import router as auth_router
+from hallday.balances.router import router as balances_router
 from hallday.blocks.router import router as blocks_router
 from hallday.bookings.router import router as bookings_router
 from hallday.calendar_feeds.router import public_router as public_calendar_feeds_router
@@ -35,6 +36,7 @@ ROUTERS = [
     revision_stream_router,
     search_router,  # Before /bookings/{bookingId}, which would also match /bookings/search.
     bookings_router,
+    balances_router,
     clients_router,
     history_router,
     blocks_router,

@@ -2,8 +2,9 @@ from datetime import date
 from zoneinfo import ZoneInfo
 
 from dateutil.rrule import MONTHLY, rrule
-from sqlalchemy import ARRAY, case, extract, func, literal, select
+from sqlalchemy import ARRAY, extract, func, literal, select
 
+from hallday.balances.service import DUE_AMOUNT, HAS_UNRECORDED_PAYMENT, IS_CANCELLED
 from hallday.bookings.models import Booking
 from hallday.members.permissions import can_manage_workspace, require_permission
 from hallday.reports.schemas import ReportRowResponse
@@ -12,14 +13,7 @@ from hallday.time_range import TimeRange
 from hallday.wall_time import get_day_start
 from hallday.workspaces.context import WorkspaceContext
 
-IS_CANCELLED = Booking.status == "cancelled"
-HAS_UNRECORDED_PAYMENT = (Booking.payment_status != "unpaid") & Booking.paid_amount.is_(None)
 DURATION_MINUTES = extract("epoch", Booking.end - Booking.start) / 60
-# GREATEST ignores nulls, so a booking without a price owes nothing.
-DUE_AMOUNT = case(
-    (HAS_UNRECORDED_PAYMENT, None),
-    else_=func.greatest(Booking.total_price - func.coalesce(Booking.paid_amount, 0), 0),
-)
 
 TOTALS = [
     func.coalesce(aggregate, 0).label(name)

@@ -38,6 +38,7 @@ CALENDAR_CASES = [
     RouteCase("GET W/bookings/search", MEMBERS, query={"query": "Priya"}),
     RouteCase("GET W/bookings/{bookingId}", MEMBERS),
     RouteCase("GET W/bookings/{bookingId}/history", MEMBERS),
+    RouteCase("GET W/due-balances", MEMBERS, query={"before": JUNE["to"]}),
     RouteCase("GET W/clients", MEMBERS, query={"query": "Priya"}),
     RouteCase("GET W/clients/bookings", MEMBERS, query={"clientName": "Priya Nair"}),
     RouteCase("GET W/blocks", MEMBERS, query=JUNE),
