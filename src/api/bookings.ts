@@ -102,3 +102,10 @@ export const listHistory = (
   readBody(
     client.get(`/workspaces/${workspaceId}/bookings/${bookingId}/history`),
   );
+
+export const listDueBalances = (
+  client: ApiClient,
+  workspaceId: string,
+  params: {before: string; limit: number},
+): Promise<BookingResponse[]> =>
+  readBody(client.get(`/workspaces/${workspaceId}/due-balances`, {params}));

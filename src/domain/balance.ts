@@ -7,28 +7,38 @@ export const hasUnrecordedPayment = ({
   paidAmount,
 }: Booking): boolean => paymentStatus !== 'unpaid' && paidAmount === null;
 
-/** What the client still owes. Null when that is nothing, or when an amount that it needs is missing. */
-export const getDueAmount = (booking: Booking): string | null => {
+/**
+ * The price minus the money received, in thousandths. Null for a cancelled booking, which owes
+ * nothing, and when either amount is missing.
+ */
+const getBalance = (booking: Booking): number | null => {
   const {status, totalPrice, paidAmount} = booking;
-  if (
-    status === 'cancelled' ||
+  return status === 'cancelled' ||
     totalPrice === null ||
     hasUnrecordedPayment(booking)
-  ) {
-    return null;
-  }
-  const balance = toThousandths(totalPrice) - toThousandths(paidAmount ?? '0');
+    ? null
+    : toThousandths(totalPrice) - toThousandths(paidAmount ?? '0');
+};
+
+/** Null unless the client is known to owe something. */
+export const getDueAmount = (booking: Booking): string | null => {
+  const balance = getBalance(booking) ?? 0;
   return balance > 0 ? fromThousandths(balance) : null;
 };
 
-/** What the client has paid above the price, or null. */
-export const getOverpaidAmount = ({
-  totalPrice,
-  paidAmount,
-}: Booking): string | null => {
-  if (totalPrice === null || paidAmount === null) {
+/** Null unless the client has paid more than the price. */
+export const getOverpaidAmount = (booking: Booking): string | null => {
+  const balance = getBalance(booking) ?? 0;
+  return balance < 0 ? fromThousandths(-balance) : null;
+};
+
+/** The part of the price that is paid, from 0 to 1, or null when there is no balance. */
+export const getPaidRatio = (booking: Booking): number | null => {
+  const balance = getBalance(booking);
+  if (balance === null) {
     return null;
   }
-  const excess = toThousandths(paidAmount) - toThousandths(totalPrice);
-  return excess > 0 ? fromThousandths(excess) : null;
+  return balance > 0
+    ? Number(booking.paidAmount) / Number(booking.totalPrice)
+    : 1;
 };

@@ -1,6 +1,7 @@
 import MyAssignmentsScreen from '../screens/Assignments/MyAssignmentsScreen';
 import BookingDetailScreen from '../screens/BookingDetail/BookingDetailScreen';
 import WorkspaceLoader from '../screens/Common/WorkspaceLoader';
+import NeedsAttentionScreen from '../screens/NeedsAttention/NeedsAttentionScreen';
 import {SETTINGS_SCREENS} from './settingsScreens';
 import {STACK_OPTIONS, Stack} from './stack';
 import TabNavigator from './TabNavigator';
@@ -11,6 +12,7 @@ const WorkspaceNavigator = () => (
     <Stack.Navigator screenOptions={STACK_OPTIONS}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="BookingDetail" component={BookingDetailScreen} />
+      <Stack.Screen name="NeedsAttention" component={NeedsAttentionScreen} />
       <Stack.Screen name="MyAssignments" component={MyAssignmentsScreen} />
       {SETTINGS_SCREENS}
     </Stack.Navigator>

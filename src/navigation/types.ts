@@ -25,6 +25,7 @@ export type StackParamList = {
   Personnel: undefined;
   EventTypes: undefined;
   BusinessDetails: undefined;
+  NeedsAttention: undefined;
   Search: undefined;
   ClientBookings: {bookingId: string};
 };

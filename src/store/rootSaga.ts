@@ -1,4 +1,5 @@
 import {all, call} from 'typed-redux-saga';
+import {watchOlderBalances} from './bookings/olderBalances';
 import {watchCalendarFilters} from './calendar/saga';
 import {watchDevice} from './device/saga';
 import type {Saga} from './effects';
@@ -10,6 +11,7 @@ export function* runRootSaga(): Saga {
     call(watchDevice),
     call(watchSession),
     call(watchActiveWorkspace),
+    call(watchOlderBalances),
     call(watchCalendarFilters),
   ]);
 }

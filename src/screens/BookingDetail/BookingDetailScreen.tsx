@@ -5,27 +5,45 @@ import {selectBookingById} from '../../store/cache/selectors';
 import {useAppSelector} from '../../store/hooks';
 import WorkersCard from '../Assignments/WorkersCard';
 import OfflineBanner from '../Common/OfflineBanner';
+import ActionOverlay from './ActionOverlay';
+import BookingFooter from './BookingFooter';
 import BookingHeading from './BookingHeading';
+import BookingMenuButton from './BookingMenuButton';
 import ClientCard from './ClientCard';
 import ContactButtons from './ContactButtons';
 import EventFacts from './EventFacts';
 import HistoryCard from './HistoryCard';
 import NotesCard from './NotesCard';
+import PaymentCard from './PaymentCard';
 import UncachedBooking from './UncachedBooking';
+import {useBookingActions} from './useBookingActions';
 
 type BookingDetailProps = {booking: Booking};
 
 const BookingDetail = ({booking}: BookingDetailProps) => {
+  const actions = useBookingActions(booking);
   return (
-    <StackScreen>
+    <StackScreen
+      actions={
+        <>
+          <BookingMenuButton booking={booking} actions={actions} />
+        </>
+      }
+      footer={
+        actions.hasFooter && (
+          <BookingFooter booking={booking} actions={actions} />
+        )
+      }>
       <OfflineBanner />
       <BookingHeading booking={booking} />
       <ContactButtons booking={booking} />
       <EventFacts booking={booking} />
+      <PaymentCard booking={booking} actions={actions} />
       <NotesCard booking={booking} />
       <WorkersCard booking={booking} />
       <ClientCard booking={booking} />
       <HistoryCard booking={booking} />
+      <ActionOverlay actions={actions} />
     </StackScreen>
   );
 };

@@ -13,6 +13,7 @@ import TodayAssignments from '../Assignments/TodayAssignments';
 import QuickBookingSheet from '../BookingForm/QuickBookingSheet';
 import OfflineBanner from '../Common/OfflineBanner';
 import SyncRefreshControl from '../Common/SyncRefreshControl';
+import NeedsAttentionCard from '../NeedsAttention/NeedsAttentionCard';
 import EmptyToday from './EmptyToday';
 import StatusCounts from './StatusCounts';
 import TodayActions from './TodayActions';
@@ -39,10 +40,14 @@ const TodayScreen = () => {
         contentContainerStyle={styles.content}>
         <OfflineBanner />
         {bookings.length === 0 ? (
-          <EmptyToday>{actions}</EmptyToday>
+          <>
+            <NeedsAttentionCard />
+            <EmptyToday>{actions}</EmptyToday>
+          </>
         ) : (
           <>
             {actions}
+            <NeedsAttentionCard />
             <TodayEvents bookings={bookings} />
           </>
         )}

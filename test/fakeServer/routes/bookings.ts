@@ -11,8 +11,14 @@ import {
   defineWorkspaceRoute,
   requirePermission,
   requireRow,
+  type WorkspaceRequest,
 } from '../routing';
-import {HISTORY_ROUTE} from './bookingHistory';
+import {
+  HISTORY_ROUTE,
+  recordHistory,
+  type BookingValues,
+  type HistoryAction,
+} from './bookingHistory';
 import {filterByRange} from './sync';
 
 export const saveBooking = (
@@ -38,6 +44,21 @@ export const requireVersion = (booking: Booking, version: number): void => {
   }
 };
 
+export const changeBooking = (
+  request: WorkspaceRequest<unknown>,
+  booking: Booking,
+  action: HistoryAction,
+  values: BookingValues,
+): Booking => {
+  const savedBooking = saveBooking(request.workspace, {
+    ...booking,
+    ...values,
+    version: booking.version + 1,
+  });
+  recordHistory(request, booking, action, values);
+  return savedBooking;
+};
+
 export const BOOKING_ROUTES = [
   HISTORY_ROUTE,
   defineWorkspaceRoute('GET /bookings', ({workspace, query}) =>
@@ -49,34 +70,34 @@ export const BOOKING_ROUTES = [
   defineWorkspaceRoute('GET /bookings/:bookingId', ({workspace, params}) =>
     requireRow(workspace, 'bookings', params.bookingId),
   ),
-  defineWorkspaceRoute<BookingCreate>(
-    'POST /bookings',
-    ({workspace, member, body}) => {
-      requirePermission(canCreateBooking(member));
-      const id = body.id ?? generateUuid();
-      const space = requireRow(workspace, 'spaces', body.spaceId);
-      const booking = buildBooking({
-        ...body,
-        id,
-        setupMinutes: body.setupMinutes ?? space.setupMinutes,
-        cleanupMinutes: body.cleanupMinutes ?? space.cleanupMinutes,
-        createdBy: member.id,
-      });
-      return (
-        workspace.findRow('bookings', id) ?? saveBooking(workspace, booking)
-      );
-    },
-  ),
-  defineWorkspaceRoute<BookingUpdate>(
-    'PATCH /bookings/:bookingId',
-    ({workspace, params, body}) => {
-      const booking = requireRow(workspace, 'bookings', params.bookingId);
-      requireVersion(booking, body.version);
-      return saveBooking(workspace, {
-        ...booking,
-        ...body,
-        version: booking.version + 1,
-      });
-    },
-  ),
+  defineWorkspaceRoute<BookingCreate>('POST /bookings', request => {
+    const {workspace, member, body} = request;
+    requirePermission(canCreateBooking(member));
+    const id = body.id ?? generateUuid();
+    const space = requireRow(workspace, 'spaces', body.spaceId);
+    const booking = buildBooking({
+      ...body,
+      id,
+      setupMinutes: body.setupMinutes ?? space.setupMinutes,
+      cleanupMinutes: body.cleanupMinutes ?? space.cleanupMinutes,
+      createdBy: member.id,
+    });
+    const storedBooking = workspace.findRow('bookings', id);
+    if (storedBooking) {
+      return storedBooking;
+    }
+    const savedBooking = saveBooking(workspace, booking);
+    recordHistory(request, savedBooking, 'created');
+    return savedBooking;
+  }),
+  defineWorkspaceRoute<BookingUpdate>('PATCH /bookings/:bookingId', request => {
+    const {version, ...values} = request.body;
+    const booking = requireRow(
+      request.workspace,
+      'bookings',
+      request.params.bookingId,
+    );
+    requireVersion(booking, version);
+    return changeBooking(request, booking, 'edited', values);
+  }),
 ];

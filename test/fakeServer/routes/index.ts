@@ -1,6 +1,8 @@
 import {ACCOUNT_ROUTES} from './accounts';
+import {BALANCE_ROUTES} from './balances';
 import {BLOCK_ROUTES} from './blocks';
 import {BOOKING_ROUTES} from './bookings';
+import {BOOKING_TRANSITION_ROUTES} from './bookingTransitions';
 import {INVITE_ROUTES} from './invites';
 import {MEMBER_ROUTES} from './members';
 import {SETTINGS_ROUTES} from './settings';
@@ -10,8 +12,10 @@ import {WORKSPACE_ROUTES} from './workspaces';
 
 export const ROUTES = [
   ...ACCOUNT_ROUTES,
+  ...BALANCE_ROUTES,
   ...BLOCK_ROUTES,
   ...BOOKING_ROUTES,
+  ...BOOKING_TRANSITION_ROUTES,
   ...INVITE_ROUTES,
   ...MEMBER_ROUTES,
   ...SETTINGS_ROUTES,

@@ -1,0 +1,73 @@
+/** The rules of "Needs attention". */
+import sumBy from 'lodash/sumBy';
+import {getDueAmount} from './balance';
+import {toThousandths} from './money';
+import {formatCount} from './text';
+import {
+  addLocalDays,
+  countDaysBetween,
+  type LocalDate,
+} from './time/localDates';
+import {getDayInterval, toWallTime} from './time/zonedTime';
+import type {Booking} from './types';
+
+export const ATTENTION_DAYS = 14;
+
+export type AttentionLists = {
+  unconfirmedBookings: Booking[];
+  dueBookings: Booking[];
+  /** The sum of the balances of `dueBookings`. */
+  dueThousandths: number;
+};
+
+/** Days are whole dates in `timeZone`. An event that is over no longer needs confirming. */
+export const findAttentionLists = (
+  bookings: Booking[],
+  today: LocalDate,
+  timeZone: string,
+): AttentionLists => {
+  const getDayEnd = (dayOffset: number): number =>
+    getDayInterval(addLocalDays(today, dayOffset), timeZone).end;
+  const todayStart = getDayEnd(-1);
+  const startLimit = getDayEnd(ATTENTION_DAYS);
+  const creationLimit = getDayEnd(-ATTENTION_DAYS);
+  const isPastOrNear = ({start}: Booking): boolean =>
+    Date.parse(start) < startLimit;
+
+  const unconfirmedBookings = bookings.filter(
+    booking =>
+      booking.status === 'pending' &&
+      Date.parse(booking.end) > todayStart &&
+      (isPastOrNear(booking) || Date.parse(booking.createdAt) < creationLimit),
+  );
+  const dueBookings = bookings.filter(
+    booking => getDueAmount(booking) !== null && isPastOrNear(booking),
+  );
+  return {
+    unconfirmedBookings,
+    dueBookings,
+    dueThousandths: sumBy(dueBookings, booking =>
+      toThousandths(getDueAmount(booking) ?? '0'),
+    ),
+  };
+};
+
+/** How near the event is or, for a distant one, how long its booking has waited. */
+export const describeUrgency = (
+  booking: Booking,
+  today: LocalDate,
+  timeZone: string,
+): string => {
+  const [daysToStart, daysToCreation] = [booking.start, booking.createdAt].map(
+    instant =>
+      countDaysBetween(today, toWallTime(Date.parse(instant), timeZone).date),
+  );
+  if (daysToStart > ATTENTION_DAYS) {
+    return `Waiting for ${formatCount(-daysToCreation, 'day')}`;
+  }
+  if (daysToStart === 0) {
+    return 'Event today';
+  }
+  const dayText = formatCount(Math.abs(daysToStart), 'day');
+  return daysToStart > 0 ? `Event in ${dayText}` : `Event ${dayText} ago`;
+};

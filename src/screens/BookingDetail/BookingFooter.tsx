@@ -1,0 +1,46 @@
+import {StackActions, useNavigation} from '@react-navigation/native';
+import Notice from '../../components/Notice';
+import RowGroup from '../../components/RowGroup';
+import type {Booking} from '../../domain/types';
+import ConflictRow from '../Common/ConflictRow';
+import NextStepButtons from './NextStepButtons';
+import ReloadNotice from './ReloadNotice';
+import type {BookingActions} from './useBookingActions';
+
+type BookingFooterProps = {booking: Booking; actions: BookingActions};
+
+/** The next steps, and the reason why the server refused the last write. */
+const BookingFooter = ({booking, actions}: BookingFooterProps) => {
+  const navigation = useNavigation();
+  const {isOutdated, conflict, clearError} = actions.writes;
+  if (isOutdated) {
+    return <ReloadNotice bookingId={booking.id} onReloaded={clearError} />;
+  }
+  const openBooking = (bookingId: string): void => {
+    clearError();
+    navigation.dispatch(StackActions.push('BookingDetail', {bookingId}));
+  };
+  return (
+    <>
+      {conflict && booking.status === 'cancelled' && (
+        <Notice
+          tone="danger"
+          text={`Can’t restore: that time is now ${conflict.kind === 'block' ? 'blocked' : 'taken'}`}>
+          <RowGroup>
+            <ConflictRow
+              conflict={conflict}
+              onPress={
+                conflict.kind === 'booking'
+                  ? () => openBooking(conflict.item.id)
+                  : undefined
+              }
+            />
+          </RowGroup>
+        </Notice>
+      )}
+      <NextStepButtons actions={actions} />
+    </>
+  );
+};
+
+export default BookingFooter;

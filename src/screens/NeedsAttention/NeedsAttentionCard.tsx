@@ -1,0 +1,37 @@
+import {useNavigation} from '@react-navigation/native';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import IconTile from '../../components/IconTile';
+import ListRow from '../../components/ListRow';
+import RowGroup from '../../components/RowGroup';
+import {formatCount, joinDetails} from '../../domain/text';
+import {selectAttentionSummary} from '../../store/bookings/attentionSelectors';
+import {MAX_OLDER_BALANCE_COUNT} from '../../store/bookings/olderBalances';
+import {useAppSelector} from '../../store/hooks';
+
+const formatDueCount = (dueCount: number): string =>
+  dueCount < MAX_OLDER_BALANCE_COUNT
+    ? formatCount(dueCount, 'balance')
+    : `${MAX_OLDER_BALANCE_COUNT}+ balances`;
+
+/** Renders nothing when no booking needs attention. */
+const NeedsAttentionCard = () => {
+  const navigation = useNavigation();
+  const {unconfirmedCount, dueCount} = useAppSelector(selectAttentionSummary);
+  return (
+    unconfirmedCount + dueCount > 0 && (
+      <RowGroup>
+        <ListRow
+          leading={<IconTile icon={CircleAlert} tone="warning" />}
+          title="Needs attention"
+          subtitle={joinDetails(
+            unconfirmedCount > 0 && `${unconfirmedCount} to confirm`,
+            dueCount > 0 && `${formatDueCount(dueCount)} due`,
+          )}
+          onPress={() => navigation.navigate('NeedsAttention')}
+        />
+      </RowGroup>
+    )
+  );
+};
+
+export default NeedsAttentionCard;
