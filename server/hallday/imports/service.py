@@ -7,7 +7,7 @@ from hallday.imports.drafts import Draft
 from hallday.imports.event_types import EventTypeIndex
 from hallday.imports.insertion import insert_bookings
 from hallday.imports.parsing import ParsedFile, parse_table
-from hallday.imports.readers.process import read_file_in_process
+from hallday.imports.readers.file_reader import read_file
 from hallday.imports.responses import build_response
 from hallday.imports.schemas import ImportRequest, ImportResponse
 from hallday.members.permissions import can_manage_workspace, require_permission
@@ -28,7 +28,7 @@ async def parse_upload(context: WorkspaceContext, request: ImportRequest) -> Par
     spaces = await list_spaces(context)
     await context.session.reset()
     today = context.now.astimezone(context.workspace.zone).date()
-    table = await read_file_in_process(await request.file.read(), request.sheet_name, today)
+    table = await read_file(await request.file.read(), request.sheet_name, today)
     return await asyncio.to_thread(parse_table, context, table, spaces, request)
 
 

@@ -1,5 +1,6 @@
 from functools import partial
 
+from hallday.imports.parsing import parse_table
 from tests.support.clients import read_json
 from tests.support.factories import create_booking, get_revision, list_june_bookings
 from tests.support.imports import (
@@ -131,3 +132,17 @@ def test_event_type_past_the_workspace_limit_makes_its_row_invalid(owner):
 
     assert result["counts"]["invalid"] == 1
     assert get_reason(result["rows"][-1]) == ("too_many_event_types", "eventType", "Type 194")
+
+
+def test_no_connection_is_held_while_the_file_is_parsed(monkeypatch, services, owner):
+    connection_counts = []
+
+    def count_connections_and_parse(*arguments):
+        connection_counts.append(services.engine.pool.checkedout())
+        return parse_table(*arguments)
+
+    monkeypatch.setattr("hallday.imports.service.parse_table", count_connections_and_parse)
+
+    run_import(owner, build_csv({}))
+
+    assert connection_counts == [0]

@@ -97,3 +97,9 @@ def test_reader_is_stopped_at_the_timeout(owner, monkeypatch):
 )
 def test_unreadable_file_is_refused(owner, content):
     assert get_invalid_fields(post_import(owner, content)) == ["file"]
+
+
+def test_text_that_a_recurrence_repeats_counts_towards_the_text_limit(owner):
+    event = build_recurring_event("FREQ=DAILY").replace("Yoga", "Yoga" * 25_000)
+
+    assert "25,000,000 characters" in get_limit_message(post_import(owner, build_ics(event)))

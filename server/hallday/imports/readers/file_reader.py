@@ -1,12 +1,16 @@
 """Chooses a reader by the file's content, since names and media types are unreliable."""
 
+import asyncio
 import re
 from datetime import date
+from functools import partial
 
 import charset_normalizer
 
+from hallday.errors import InvalidFieldError, PayloadTooLargeError
 from hallday.imports.readers.csv_reader import read_csv
 from hallday.imports.readers.ics_reader import read_ics
+from hallday.imports.readers.process import read_in_process
 from hallday.imports.readers.table import FileLimitError, Table, UnreadableFileError
 from hallday.imports.readers.xlsx_reader import read_xlsx
 
@@ -32,21 +36,23 @@ def decode_text(content: bytes) -> str:
     return str(max(matches, key=lambda match: "utf_8" in match.could_be_from_charset))
 
 
-def read_file(content: bytes, sheet_name: str | None, today: date) -> Table:
+async def read_table(content: bytes, sheet_name: str | None, today: date) -> Table:
     if content.startswith(UNSUPPORTED_SIGNATURES):
         raise UnreadableFileError(UNSUPPORTED_FORMAT_MESSAGE)
+    if content.startswith(ZIP_SIGNATURE):
+        return await read_in_process(partial(read_xlsx, content, sheet_name))
+    if ICS_SIGNATURE.encode() in content[:32]:
+        content = FOLD_INSIDE_CHARACTER.sub(b"", content)
+    text = await asyncio.to_thread(decode_text, content)
+    if text.lstrip()[: len(ICS_SIGNATURE)].upper() == ICS_SIGNATURE:
+        return await read_in_process(partial(read_ics, text.lstrip(), today))
+    return await asyncio.to_thread(read_csv, text)
+
+
+async def read_file(content: bytes, sheet_name: str | None, today: date) -> Table:
     try:
-        if content.startswith(ZIP_SIGNATURE):
-            return read_xlsx(content, sheet_name)
-        is_ics_bytes = ICS_SIGNATURE.encode() in content[:32]
-        text = decode_text(FOLD_INSIDE_CHARACTER.sub(b"", content) if is_ics_bytes else content)
-        if text.lstrip()[: len(ICS_SIGNATURE)].upper() == ICS_SIGNATURE:
-            return read_ics(text.lstrip(), today)
-        return read_csv(text)
-    except (UnreadableFileError, FileLimitError):
-        raise
-    except Exception as error:
-        # The parsers raise many exception types for damaged input, and document none of them.
-        raise UnreadableFileError(
-            f"file is damaged, or is not CSV, XLSX or ICS: {error!s:.200}"
-        ) from None
+        return await read_table(content, sheet_name, today)
+    except UnreadableFileError as error:
+        raise InvalidFieldError("file", str(error)) from None
+    except FileLimitError as error:
+        raise PayloadTooLargeError(str(error)) from None

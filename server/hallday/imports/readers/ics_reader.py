@@ -4,7 +4,6 @@ import re
 from collections import defaultdict
 from collections.abc import Iterator
 from datetime import date, datetime, time, timedelta
-from itertools import takewhile
 
 import recurring_ical_events
 from dateutil.relativedelta import relativedelta
@@ -13,7 +12,13 @@ from icalendar import Calendar, Component, Event, vRecur
 from icalendar.timezone import tzp
 
 from hallday.exports.properties import GUEST_COUNT_PROPERTY
-from hallday.imports.readers.table import Cell, Table, UnreadableFileError, collect_rows
+from hallday.imports.readers.table import (
+    Cell,
+    Table,
+    UnreadableFileError,
+    check_row_count,
+    collect_rows,
+)
 
 HEADER = ["Start", "End", "Time zone", "Client", "Space", "Guests", "Status", "Notes"]
 TEXT_PROPERTIES = ("SUMMARY", "LOCATION", GUEST_COUNT_PROPERTY, "STATUS", "DESCRIPTION")
@@ -65,7 +70,10 @@ def check_occurrence_count(event: Event, last_date: date) -> None:
         if "HOURLY" in rule.get("FREQ", []) or "BYHOUR" in rule:
             first_start = datetime.combine(event.start, time())
             starts = rrulestr(format_rule(rule), dtstart=first_start, ignoretz=True)
-            collect_rows(takewhile(lambda start: start.date() < last_date, starts))
+            for start_count, start in enumerate(starts, start=1):
+                if start.date() >= last_date:
+                    break
+                check_row_count(start_count)
 
 
 def group_events(calendar: Calendar) -> list[list[Event]]:

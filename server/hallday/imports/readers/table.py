@@ -5,12 +5,16 @@ from collections.abc import Iterable
 from dataclasses import dataclass, field
 from decimal import Decimal
 from itertools import chain, islice
-from typing import Literal, TypeVar
+from typing import Literal
 
 from hallday.imports.columns import match_columns
 
 MAX_ROW_COUNT = 20_000
 MAX_COLUMN_COUNT = 200
+MAX_TEXT_LENGTH = 25_000_000
+# Excel's last row. A sheet with a formatted column is saved with that many empty rows.
+MAX_ROW_NUMBER = 1_048_576
+ROW_LIMIT_MESSAGE = f"file exceeds the limit of {MAX_ROW_COUNT:,} rows"
 HEADER_SEARCH_ROW_COUNT = 30
 NUMERIC_DATE = re.compile(r"\d{1,2}[-./]\d{1,2}[-./]\d{2}")
 
@@ -18,7 +22,6 @@ FileFormat = Literal["csv", "xlsx", "ics"]
 # A `Decimal` is a spreadsheet's numeric cell, whose value is never ambiguous.
 Cell = str | Decimal
 NumberedRow = tuple[int, list[Cell]]
-RowT = TypeVar("RowT")
 
 
 class UnreadableFileError(Exception):
@@ -45,16 +48,29 @@ def is_filled(cell: Cell) -> bool:
 
 def number_filled_rows(rows: Iterable[list[Cell]]) -> Iterable[NumberedRow]:
     for row_number, cells in enumerate(rows, start=1):
+        if row_number > MAX_ROW_NUMBER:
+            raise FileLimitError(ROW_LIMIT_MESSAGE)
         if any(map(is_filled, cells[MAX_COLUMN_COUNT:])):
             raise FileLimitError(f"file exceeds the limit of {MAX_COLUMN_COUNT} columns")
         if any(map(is_filled, cells)):
             yield row_number, cells[:MAX_COLUMN_COUNT]
 
 
-def collect_rows(rows: Iterable[RowT]) -> list[RowT]:
-    collected_rows = list(islice(rows, MAX_ROW_COUNT + 1))
-    if len(collected_rows) > MAX_ROW_COUNT:
-        raise FileLimitError(f"file exceeds the limit of {MAX_ROW_COUNT:,} rows")
+def check_row_count(row_count: int) -> None:
+    if row_count > MAX_ROW_COUNT:
+        raise FileLimitError(ROW_LIMIT_MESSAGE)
+
+
+def collect_rows(rows: Iterable[NumberedRow]) -> list[NumberedRow]:
+    """Limit the text too, since shared strings and recurrences repeat a file's text many times."""
+    collected_rows = []
+    text_length = 0
+    for row_number, cells in rows:
+        collected_rows.append((row_number, cells))
+        check_row_count(len(collected_rows))
+        text_length += sum(len(cell) for cell in cells if isinstance(cell, str))
+        if text_length > MAX_TEXT_LENGTH:
+            raise FileLimitError(f"file exceeds the limit of {MAX_TEXT_LENGTH:,} characters")
     return collected_rows
 
 

@@ -4,7 +4,6 @@ from collections.abc import Iterator
 from datetime import date, datetime, time, timedelta
 from decimal import Decimal
 from functools import lru_cache
-from itertools import islice
 from zipfile import ZIP_DEFLATED, ZIP_STORED, ZipFile
 
 from openpyxl import load_workbook
@@ -22,7 +21,7 @@ from hallday.imports.readers.table import (
 )
 
 MAX_UNPACKED_BYTES = 64 * 1024**2
-MAX_SHEET_ROW_COUNT = 1_048_576
+MAX_CELL_LENGTH = 100_000
 # Excel counts days from this year, so a time of 24:00 or later is read as a date in it.
 EPOCH_YEAR = 1900
 
@@ -52,6 +51,8 @@ def is_date_only_format(number_format: str) -> bool:
 def convert_value(value: object, number_format: str) -> Cell:
     """Write dates and times in ISO 8601, which has only one reading."""
     match value:
+        case str() if len(value) > MAX_CELL_LENGTH:
+            raise FileLimitError(f"file has a cell of more than {MAX_CELL_LENGTH:,} characters")
         case str():
             # An escape may name half of a surrogate pair, which is not valid text on its own.
             return unescape(value).encode("utf-16", "surrogatepass").decode("utf-16", "replace")
@@ -71,7 +72,7 @@ def convert_value(value: object, number_format: str) -> Cell:
 
 
 def generate_rows(sheet: Worksheet) -> Iterator[list[Cell]]:
-    for cells in islice(sheet.iter_rows(), MAX_SHEET_ROW_COUNT):
+    for cells in sheet.iter_rows():
         yield [
             "" if cell.value is None else convert_value(cell.value, cell.number_format)
             for cell in cells

@@ -16,7 +16,7 @@ NAMED_TIMES = {"noon": "12pm", "midday": "12pm", "midnight": "12am"}
 TIME = re.compile(
     r"(?P<hour>\d\d?)(?:[:.h]?(?P<minute>[0-5]\d)(?::(?P<second>[0-5]\d(?:\.\d+)?))?)?"
     r" ?(?:(?P<meridiem>[ap])\.? ?m?\.?|h|hrs|uhr)?"
-    r" ?(?P<offset>z|utc|gmt|[+-](?:0\d|1[0-4]):?[0-5]\d)?"
+    r" ?(?P<offset>z|utc|gmt|[+-](?:0[0-9]|1[0-4]):?[0-5][0-9])?"
 )
 # A date ends where a time with a colon, a meridiem or a name begins.
 DATE_AND_TIME = re.compile(
@@ -46,9 +46,9 @@ def parse_time(text: str) -> TimeOfDay | None:
         return None
     if meridiem and hour <= 12:
         hour = hour % 12 + (12 if meridiem == "p" else 0)
-    since_midnight = timedelta(
-        hours=hour, minutes=int(match["minute"] or 0), seconds=float(match["second"] or 0)
-    )
+    # A time that a spreadsheet has calculated may be some milliseconds short of its minute.
+    seconds = round(float(match["second"] or 0))
+    since_midnight = timedelta(hours=hour, minutes=int(match["minute"] or 0), seconds=seconds)
     if since_midnight > FULL_DAY:
         return None
     return TimeOfDay(since_midnight, bool(meridiem), parse_offset(match["offset"]))
