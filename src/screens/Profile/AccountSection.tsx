@@ -11,7 +11,7 @@ const AccountSection = () => {
   const hasTeammates = useAppSelector(selectActiveMembers).length > 1;
   const disabledReason =
     isOwner && hasTeammates
-      ? 'First transfer ownership to a teammate, in Team.'
+      ? 'Transfer ownership in Team first.'
       : undefined;
   return (
     <SettingsSection title="Account">

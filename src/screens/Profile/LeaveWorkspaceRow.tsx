@@ -1,4 +1,4 @@
-import DoorOpen from 'lucide-react-native/icons/door-open';
+import LogOut from 'lucide-react-native/icons/log-out';
 import {useOperation} from '../../hooks/useOperation';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import {leaveWorkspace} from '../../store/memberships/operations';
@@ -20,7 +20,7 @@ const LeaveWorkspaceRow = ({disabledReason}: LeaveWorkspaceRowProps) => {
   return (
     <ConfirmedActionRow
       title="Leave workspace"
-      icon={DoorOpen}
+      icon={LogOut}
       disabledReason={disabledReason}
       isRunning={departure.isRunning}
       question={`Leave ${workspace.name}?`}

@@ -38,7 +38,7 @@ const SpaceFields = ({control, isNew}: SpaceFieldsProps) => {
       <View>
         <SectionHeader title="Time between bookings" />
         <AppText variant="detail" color="textMuted">
-          Kept free before and after each new booking in this space.
+          Kept free before and after each new booking.
         </AppText>
       </View>
       <FieldRow>
