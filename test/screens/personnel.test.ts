@@ -51,6 +51,21 @@ test('an edit keeps a teammate’s change to another field', async () => {
   expect(screen.getByLabelText('Thomas Ferris, Chef')).toBeOnTheScreen();
 });
 
+test('a field that is changed back after a lost response is saved', async () => {
+  const {server, workspace} = await openSettingsPage(PERSONNEL_ROW, {
+    workers: [worker],
+  });
+  await pressButton('Tom Ferris');
+  await typeText('Name', 'Thomas Ferris');
+  server.failNextRequest(/PATCH/, 'lostResponse');
+  await pressButton('Save worker');
+  await typeText('Name', 'Tom Ferris');
+
+  await pressButton('Save worker');
+
+  expect(workspace.tables.workers).toMatchObject([{name: 'Tom Ferris'}]);
+});
+
 test('deleting the last worker shows the empty state', async () => {
   await openSettingsPage(PERSONNEL_ROW, {workers: [worker]});
   await pressButton('Tom Ferris');

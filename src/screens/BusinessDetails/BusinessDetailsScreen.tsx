@@ -3,7 +3,7 @@ import {useForm} from 'react-hook-form';
 import FormTextField from '../../components/fields/FormTextField';
 import DiscardGuard from '../../components/overlays/DiscardGuard';
 import StackScreen from '../../components/StackScreen';
-import {pickChangedFields} from '../../domain/changedFields';
+import {useChangedFields} from '../../hooks/useChangedFields';
 import {useOperation} from '../../hooks/useOperation';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import {updateWorkspace} from '../../store/workspaceDetails/operations';
@@ -18,6 +18,7 @@ import RegionSection from './RegionSection';
 const BusinessDetailsScreen = () => {
   const {workspace} = useWorkspace();
   const update = useOperation(updateWorkspace);
+  const pickChangedFields = useChangedFields();
   const {control, handleSubmit, reset, formState} = useForm({
     resolver: zodResolver(businessFormSchema),
     defaultValues: buildBusinessFormValues(workspace),

@@ -5,8 +5,8 @@ import {useForm} from 'react-hook-form';
 import {v4 as generateUuid} from 'uuid';
 import Sheet from '../../components/overlays/Sheet';
 import RowGroup from '../../components/RowGroup';
-import {pickChangedFields} from '../../domain/changedFields';
 import type {Worker} from '../../domain/types';
+import {useChangedFields} from '../../hooks/useChangedFields';
 import {useOperation} from '../../hooks/useOperation';
 import {useOverlay} from '../../hooks/useOverlay';
 import {
@@ -33,6 +33,7 @@ const WorkerSheet = ({worker, onSaved, onClose}: WorkerSheetProps) => {
   const creation = useOperation(createWorker);
   const update = useOperation(updateWorker);
   const deletion = useOperation(deleteWorker);
+  const pickChangedFields = useChangedFields();
   const form = useForm({
     resolver: zodResolver(workerFormSchema),
     defaultValues: buildWorkerFormValues(worker),

@@ -5,8 +5,8 @@ import {useForm} from 'react-hook-form';
 import {v4 as generateUuid} from 'uuid';
 import Sheet from '../../components/overlays/Sheet';
 import RowGroup from '../../components/RowGroup';
-import {pickChangedFields} from '../../domain/changedFields';
 import type {Space} from '../../domain/types';
+import {useChangedFields} from '../../hooks/useChangedFields';
 import {useOperation} from '../../hooks/useOperation';
 import {useOverlay} from '../../hooks/useOverlay';
 import {selectSpaces} from '../../store/cache/selectors';
@@ -44,6 +44,7 @@ const SpaceSheet = ({space, onOfferTurnaround, onClose}: SpaceSheetProps) => {
   const creation = useOperation(createSpace);
   const update = useOperation(updateSpace);
   const preview = useOperation(previewTurnaround);
+  const pickChangedFields = useChangedFields();
   const {control, handleSubmit, formState} = useForm({
     resolver: zodResolver(buildSpaceFormSchema(otherSpaces, space)),
     defaultValues: buildSpaceFormValues(otherSpaces, space),
