@@ -56,7 +56,9 @@ test('assigning workers', async ({page, captureScreen}) => {
     .getByRole('button', {name: /guests, Confirmed/})
     .first()
     .click();
-  await page.getByText('History').scrollIntoViewIfNeeded();
+  await getButton(page, 'Assign workers').evaluate(button =>
+    button.scrollIntoView({block: 'center'}),
+  );
   await captureScreen('assign-card');
   await pressButton(page, 'Assign workers');
   await captureScreen('assign-picker');

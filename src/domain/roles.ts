@@ -1,3 +1,4 @@
+import {joinDetails} from './text';
 import type {Member} from './types';
 
 export type Role = Member['role'];
@@ -11,3 +12,17 @@ export const ROLE_LABELS: Record<Role, string> = {
   manager: 'Manager',
   staff: 'Staff',
 };
+
+/** The role, with the permissions that a staff member has been granted. */
+export const describeAccess = ({
+  role,
+  canBook,
+  canEditPayments,
+}: Member): string =>
+  role === 'staff'
+    ? joinDetails(
+        ROLE_LABELS.staff,
+        canBook && 'Bookings',
+        canEditPayments && 'Payments',
+      )
+    : ROLE_LABELS[role];

@@ -104,7 +104,7 @@ test('a removed member leaves the list', async () => {
   await confirmAction('Remove from team');
 
   expect(screen.getByText('Dana Kim was removed')).toBeOnTheScreen();
-  expect(screen.queryByText('dana@example.com')).toBeNull();
+  expect(screen.queryByText(/dana@example.com/)).toBeNull();
 });
 
 test('after a transfer the former owner can only read Team', async () => {

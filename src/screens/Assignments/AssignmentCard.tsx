@@ -14,7 +14,7 @@ import type {ScheduledAssignment} from '../../domain/assignments';
 import {STATUS_LABELS, describeBooking} from '../../domain/bookingLabels';
 import {formatCount, joinDetails} from '../../domain/text';
 import {parseInterval} from '../../domain/time/intervals';
-import {toWallTime} from '../../domain/time/zonedTime';
+import {getLastDate, toWallTime} from '../../domain/time/zonedTime';
 import {useFormatter} from '../../hooks/useFormatter';
 import {selectSpaceById, selectTimeZone} from '../../store/cache/selectors';
 import {useAppSelector} from '../../store/hooks';
@@ -30,6 +30,7 @@ const AssignmentCard = ({assignment: {booking, task}}: AssignmentCardProps) => {
   );
   const interval = parseInterval(booking);
   const {date} = toWallTime(interval.start, timeZone);
+  const lastDate = getLastDate(interval, timeZone);
 
   return (
     <Touchable
@@ -42,13 +43,15 @@ const AssignmentCard = ({assignment: {booking, task}}: AssignmentCardProps) => {
         <View style={styles.details}>
           <AppText variant="subheading" isTabular>
             {formatter.formatRelativeDate(date)},{' '}
-            {formatter.formatTimeRange(interval)}
+            {formatter.formatTime(interval.start)}–
+            {formatter.formatTime(interval.end)}
           </AppText>
           <AppText variant="detail" color="textMuted" numberOfLines={2}>
             {joinDetails(
               booking.clientName,
               space?.name,
               formatCount(booking.guestCount, 'guest'),
+              lastDate !== date && `until ${formatter.formatDate(lastDate)}`,
             )}
           </AppText>
           <View style={styles.tags}>

@@ -1,7 +1,9 @@
 import {useState} from 'react';
+import {StyleSheet} from 'react-native';
 import Button from '../../components/Button';
 import TextField from '../../components/fields/TextField';
 import Dialog from '../../components/overlays/Dialog';
+import {SPACING} from '../../constants/theme';
 import {useOverlay} from '../../hooks/useOverlay';
 
 const CONFIRMATION_WORD = 'DELETE';
@@ -30,6 +32,7 @@ const DeleteWorkspaceDialog = ({
         onChangeText={setTypedText}
         autoCapitalize="characters"
         autoCorrect={false}
+        style={styles.field}
       />
       <Button
         label="Delete workspace"
@@ -43,3 +46,7 @@ const DeleteWorkspaceDialog = ({
 };
 
 export default DeleteWorkspaceDialog;
+
+const styles = StyleSheet.create({
+  field: {marginBottom: SPACING.sm},
+});

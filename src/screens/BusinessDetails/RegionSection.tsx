@@ -27,7 +27,7 @@ const RegionSection = ({control}: RegionSectionProps) => {
       <RegionFields timeZone={timeZone} currency={currency} />
       {timeZone.value === workspace.timeZone ? (
         <AppText variant="detail" color="textMuted">
-          Your whole team sees times in this zone, wherever they are.
+          Everyone sees times in this zone, wherever they are.
         </AppText>
       ) : (
         <Notice

@@ -17,7 +17,7 @@ import WelcomeLayout from '../SignIn/WelcomeLayout';
 
 /** Each text follows the code that was entered. */
 const REFUSAL_TEXTS: Partial<Record<ApiErrorCode, string>> = {
-  invite_not_found: 'doesn’t match any invite. Check it and try again.',
+  invite_not_found: 'doesn’t match any invite. Check the code.',
   invite_expired: 'has expired. Ask the owner for a new code.',
   invite_used: 'has already been used. Ask the owner for a new code.',
 };
@@ -81,7 +81,7 @@ const JoinWorkspaceScreen = ({navigation}: ScreenProps<'JoinWorkspace'>) => {
         <ActivityIndicator aria-label="Joining" color={colors.primaryText} />
       ) : (
         <AppText variant="detail" color="textMuted" isCentered>
-          No code yet? The owner makes one in Settings, under Team.
+          No code yet? Ask them to invite you from Team.
         </AppText>
       )}
     </WelcomeLayout>

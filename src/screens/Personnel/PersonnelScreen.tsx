@@ -1,10 +1,8 @@
 import {useState} from 'react';
 import Avatar from '../../components/Avatar';
 import ListRow from '../../components/ListRow';
-import {formatPhoneNumber} from '../../domain/phoneNumbers';
-import {joinDetails} from '../../domain/text';
 import type {Worker} from '../../domain/types';
-import {filterWorkers} from '../../domain/workers';
+import {describeWorker, filterWorkers} from '../../domain/workers';
 import {selectWorkers} from '../../store/cache/selectors';
 import {useAppSelector} from '../../store/hooks';
 import RowListScreen from '../Settings/RowListScreen';
@@ -25,10 +23,7 @@ const PersonnelScreen = () => {
       renderRow={worker => (
         <ListRow
           title={worker.name}
-          subtitle={joinDetails(
-            worker.roleLabel,
-            worker.phone && formatPhoneNumber(worker.phone),
-          )}
+          subtitle={describeWorker(worker)}
           value={worker.memberId ? 'Linked' : undefined}
           leading={
             <Avatar

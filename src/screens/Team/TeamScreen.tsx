@@ -3,7 +3,7 @@ import type {InviteResponse} from '../../api/schema';
 import Avatar from '../../components/Avatar';
 import ListRow from '../../components/ListRow';
 import {canAdministerWorkspace} from '../../domain/permissions';
-import {ROLE_LABELS} from '../../domain/roles';
+import {describeAccess} from '../../domain/roles';
 import type {Member} from '../../domain/types';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import {useAppSelector} from '../../store/hooks';
@@ -33,8 +33,7 @@ const TeamScreen = () => {
     return (
       <ListRow
         title={isCurrent ? `${member.displayName} (you)` : member.displayName}
-        subtitle={member.email}
-        value={ROLE_LABELS[member.role]}
+        subtitle={`${describeAccess(member)}\n${member.email}`}
         leading={
           <Avatar name={member.displayName} tone={ROLE_TONES[member.role]} />
         }
@@ -51,7 +50,7 @@ const TeamScreen = () => {
       description={
         canEdit
           ? 'Everyone here shares one calendar. Choose a teammate to change what they can do.'
-          : 'Only the owner can invite people or change what they can do.'
+          : 'Only the owner can invite people or change roles.'
       }
       rows={members}
       renderRow={renderMember}
