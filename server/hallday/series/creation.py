@@ -22,6 +22,7 @@ from hallday.errors import ApiError, InvalidFieldError
 from hallday.history.service import record_history
 from hallday.series.errors import OverlappingOccurrencesError, SkippedTimeError
 from hallday.series.occurrences import Occurrence, expand_recurrence
+from hallday.series.replacement import discard_earlier_create
 from hallday.series.schemas import (
     OccurrenceBlockConflict,
     OccurrenceBookingConflict,
@@ -134,8 +135,12 @@ def check_plan(plan: SeriesPlan, *, skip_conflicts: bool) -> None:
 async def create_series(context: WorkspaceContext, fields: SeriesCreate) -> SeriesResponse:
     """A dry run rolls the transaction back, so that the workspace's revision stays as it was."""
     require_creation_permissions(context, fields)
-    if fields.id is not None and (stored := await find_repeated_series(context, fields.id)):
-        return stored
+    if fields.id is not None:
+        stored = await find_repeated_series(context, fields.id)
+        if fields.replace_existing:
+            await discard_earlier_create(context, fields.id)
+        elif stored:
+            return stored
 
     plan = await plan_series(context, fields)
     series_id = fields.id or uuid4()

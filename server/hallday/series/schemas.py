@@ -36,11 +36,14 @@ class SeriesCreate(BookingCreate):
     """`start` and `end` are the first occurrence. `id` becomes the `seriesId`.
 
     `skippedDates` are left out, and with `skipConflicts` so is each date in `conflicts`.
+    With `replaceExisting`, the series replaces the booking or series that the caller has already
+    created with `id`, provided that none of its bookings has changed since.
     """
 
     recurrence: Recurrence
     skipped_dates: list[LocalDate] = Field(default_factory=list, max_length=MAX_OCCURRENCE_COUNT)
     skip_conflicts: bool = False
+    replace_existing: bool = False
     dry_run: bool = False
 
 
