@@ -10,6 +10,8 @@ import Touchable from './Touchable';
 type ChipProps = {
   label: string;
   onPress: () => void;
+  /** For a `label` that is unclear on its own. */
+  accessibilityLabel?: string;
   role?: 'button' | 'radio' | 'checkbox';
   isSelected?: boolean;
   dotColor?: string;
@@ -19,6 +21,7 @@ type ChipProps = {
 const Chip = ({
   label,
   onPress,
+  accessibilityLabel = label,
   role = 'button',
   isSelected = false,
   dotColor,
@@ -28,7 +31,7 @@ const Chip = ({
   return (
     <Touchable
       role={role}
-      aria-label={label}
+      aria-label={accessibilityLabel}
       aria-checked={role === 'button' ? undefined : isSelected}
       onPress={() => onPress()}
       style={styles.touchArea}>

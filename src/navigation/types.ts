@@ -27,6 +27,7 @@ export type StackParamList = {
   BusinessDetails: undefined;
   NeedsAttention: undefined;
   Search: undefined;
+  FreeSlots: undefined;
   ClientBookings: {bookingId: string};
 };
 

@@ -22,6 +22,7 @@ type ModalLayerProps = {
   position: keyof typeof ANIMATIONS;
   /** A tap on the backdrop, Android's back button, or VoiceOver's escape gesture. */
   onDismiss: () => void;
+  onOpened?: () => void;
   children: ReactNode;
 };
 
@@ -30,6 +31,7 @@ const ModalLayer = ({
   overlay,
   position,
   onDismiss,
+  onOpened,
   children,
 }: ModalLayerProps) => {
   const frame = useSafeAreaFrame();
@@ -37,6 +39,7 @@ const ModalLayer = ({
   return (
     <Modal
       isVisible={overlay.isVisible}
+      onModalShow={onOpened}
       onModalHide={overlay.handleHidden}
       onBackdropPress={() => onDismiss()}
       onBackButtonPress={() => onDismiss()}

@@ -21,6 +21,8 @@ type SheetProps = {
   /** Set when `children` holds its own scrolling list. The sheet then takes the full height. */
   hasOwnScrolling?: boolean;
   scrollRef?: Ref<ScrollView>;
+  /** Runs when the entry animation has ended. */
+  onOpened?: () => void;
   /** An overlay that opens above this sheet must be among its children. */
   children: ReactNode;
 };
@@ -32,6 +34,7 @@ const Sheet = ({
   footer,
   hasOwnScrolling = false,
   scrollRef,
+  onOpened,
   children,
 }: SheetProps) => {
   const styles = useStyles();
@@ -41,7 +44,11 @@ const Sheet = ({
     hasChanges ? setIsDiscardDialogOpen(true) : overlay.close();
 
   return (
-    <ModalLayer overlay={overlay} position="bottom" onDismiss={dismissSheet}>
+    <ModalLayer
+      overlay={overlay}
+      position="bottom"
+      onDismiss={dismissSheet}
+      onOpened={onOpened}>
       <View
         style={[
           styles.sheet,
