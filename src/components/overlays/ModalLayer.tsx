@@ -65,7 +65,8 @@ const ModalLayer = ({
         ]}>
         {children}
       </KeyboardAvoidingView>
-      <ToastHost position="top" />
+      {/* The modal keeps its children past `onModalHide`, where this host would swallow a toast. */}
+      {overlay.isVisible && <ToastHost position="top" />}
     </Modal>
   );
 };
