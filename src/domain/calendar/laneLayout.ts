@@ -1,6 +1,6 @@
 /** Arranges one date's segments across lanes. Day draws a lane as a column, and Week as a row. */
+import orderBy from 'lodash/orderBy';
 import partition from 'lodash/partition';
-import sortBy from 'lodash/sortBy';
 import type {Space} from '../types';
 import type {Segment} from './segments';
 
@@ -16,7 +16,11 @@ export type PositionedSegment = Segment & LaneRange;
 const groupOverlapping = (segments: Segment[]): Segment[][] => {
   const groups: Segment[][] = [];
   let groupEndMinute = 0;
-  for (const segment of sortBy(segments, 'startMinute')) {
+  for (const segment of orderBy(
+    segments,
+    ['startMinute', 'endMinute'],
+    ['asc', 'desc'],
+  )) {
     if (segment.startMinute >= groupEndMinute) {
       groups.push([]);
     }
@@ -47,6 +51,16 @@ const packSegments = (
     }));
   });
 
+/** Overlapping blocks are indented over each other, so the first still covers the whole range. */
+const stackBlocks = (
+  blocks: Segment[],
+  range: LaneRange,
+): PositionedSegment[] =>
+  orderBy(packSegments(blocks, range), 'laneStart').map(block => ({
+    ...block,
+    laneEnd: range.laneEnd,
+  }));
+
 const isCancelled = (segment: Segment): boolean =>
   segment.kind === 'booking' && segment.item.status === 'cancelled';
 
@@ -63,7 +77,7 @@ const positionGroup = (
   const takenRange = isShared ? {...lane, laneEnd: boundary} : lane;
   const cancelledRange = isShared ? {...lane, laneStart: boundary} : lane;
   return [
-    ...packSegments(blocks, takenRange),
+    ...stackBlocks(blocks, takenRange),
     ...packSegments(bookings, takenRange),
     ...packSegments(cancelled, cancelledRange),
   ];
@@ -79,7 +93,7 @@ export const positionSegments = (
     ({item}) => item.spaceId === null && spaces.length > 1,
   );
   return [
-    ...packSegments(spanningSegments, {laneStart: 0, laneEnd: spaces.length}),
+    ...stackBlocks(spanningSegments, {laneStart: 0, laneEnd: spaces.length}),
     ...spaces.flatMap((space, laneIndex) =>
       groupOverlapping(
         laneSegments.filter(

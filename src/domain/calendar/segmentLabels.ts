@@ -1,4 +1,5 @@
 import {describeBooking} from '../bookingLabels';
+import {DAY_MS} from '../time/intervals';
 import type {TimeFormatter} from '../time/timeFormatter';
 import type {Block, Space} from '../types';
 import type {Segment, TurnaroundKind} from './segments';
@@ -11,6 +12,19 @@ export const TURNAROUND_LABELS: Record<TurnaroundKind, string> = {
 };
 
 export const getBlockTitle = ({reason}: Block): string => reason || 'Blocked';
+
+/** The times as they apply on the segment's own date. */
+export const formatSegmentTimes = (
+  {interval: {start, end}, startsEarlier, endsLater}: Segment,
+  {formatTime}: TimeFormatter,
+): string => {
+  if (startsEarlier) {
+    return endsLater ? 'All day' : `Until ${formatTime(end)}`;
+  }
+  return end - start >= DAY_MS
+    ? `From ${formatTime(start)}`
+    : `${formatTime(start)}–${formatTime(end)}`;
+};
 
 /** The sentence that a screen reader speaks. `space` is undefined for a block of all spaces. */
 export const describeSegment = (

@@ -26,7 +26,8 @@ type TimedItem = {interval: Interval} & (
 /** Minutes on the wall clock, so that a time is on its line on the day of a clock change too. */
 export type MinuteRange = {startMinute: number; endMinute: number};
 
-export type Segment = TimedItem & MinuteRange;
+export type Segment = TimedItem &
+  MinuteRange & {startsEarlier: boolean; endsLater: boolean};
 
 export const getWallMinute = (instant: Instant, timeZone: string): number =>
   toMinuteOfDay(toWallTime(instant, timeZone).time);
@@ -53,7 +54,8 @@ const toMinuteRange = (
   return {
     startMinute,
     // Within the hour that a clock change repeats, an end can read earlier than its start.
-    endMinute: Math.max(endMinute, startMinute + TIME_STEP_MINUTES),
+    endMinute:
+      endMinute > startMinute ? endMinute : startMinute + TIME_STEP_MINUTES,
   };
 };
 
@@ -70,5 +72,10 @@ export const listSegments = (
   }));
   return [...blockItems, ...bookings.flatMap(splitBooking)]
     .filter(({interval}) => areOverlapping(interval, day))
-    .map(item => ({...item, ...toMinuteRange(item.interval, day, timeZone)}));
+    .map(item => ({
+      ...item,
+      ...toMinuteRange(item.interval, day, timeZone),
+      startsEarlier: item.interval.start < day.start,
+      endsLater: item.interval.end > day.end,
+    }));
 };

@@ -12,6 +12,7 @@ import {ALL_SPACES_LABEL} from '../../domain/calendar/segmentLabels';
 import {canManageWorkspace} from '../../domain/permissions';
 import type {LocalDate} from '../../domain/time/localDates';
 import {useFormatter} from '../../hooks/useFormatter';
+import {useLayoutSize} from '../../hooks/useLayoutSize';
 import {useOperation} from '../../hooks/useOperation';
 import {useOverlay} from '../../hooks/useOverlay';
 import {useWorkspace} from '../../hooks/useWorkspace';
@@ -34,6 +35,7 @@ type BlockTimeSheetProps = {
 const BlockTimeSheet = ({date, onClose}: BlockTimeSheetProps) => {
   const overlay = useOverlay(onClose);
   const formatter = useFormatter();
+  const {isCompact} = useLayoutSize();
   const isPermitted = canManageWorkspace(useWorkspace().member);
   const creation = useOperation(createBlocks);
   const deletion = useOperation(deleteBlockGroup);
@@ -72,19 +74,36 @@ const BlockTimeSheet = ({date, onClose}: BlockTimeSheetProps) => {
     }
   });
 
+  // Pinned above the button, unless that would leave the form too little room.
+  const sentence = canSave && (
+    <Notice
+      tone="primary"
+      icon={Ban}
+      text={describeBlockRule(
+        rule,
+        space?.name ?? ALL_SPACES_LABEL,
+        conflicts.conflictingDates,
+        formatter,
+      )}
+    />
+  );
+
   return (
     <Sheet
       overlay={overlay}
       title="Block Time"
       hasChanges={formState.isDirty}
       footer={
-        <OnlineButton
-          label="Block time"
-          offlineReason="Blocking time needs a connection."
-          onPress={saveBlocks}
-          isDisabled={!canSave}
-          isLoading={creation.isRunning}
-        />
+        <>
+          {!isCompact && sentence}
+          <OnlineButton
+            label="Block time"
+            offlineReason="Blocking time needs a connection."
+            onPress={saveBlocks}
+            isDisabled={!canSave}
+            isLoading={creation.isRunning}
+          />
+        </>
       }>
       {!isPermitted && (
         <Notice
@@ -108,21 +127,10 @@ const BlockTimeSheet = ({date, onClose}: BlockTimeSheetProps) => {
         control={control}
         name="reason"
         label="Reason"
-        placeholder="Closed, repairs, private use…"
+        placeholder="Optional"
         returnKeyType="done"
       />
-      {canSave && (
-        <Notice
-          tone="primary"
-          icon={Ban}
-          text={describeBlockRule(
-            rule,
-            space?.name ?? ALL_SPACES_LABEL,
-            conflicts.conflictingDates,
-            formatter,
-          )}
-        />
-      )}
+      {isCompact && sentence}
     </Sheet>
   );
 };

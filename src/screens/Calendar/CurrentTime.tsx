@@ -8,7 +8,7 @@ import {createThemedStyles} from '../../hooks/useTheme';
 import {selectTimeZone} from '../../store/cache/selectors';
 import {selectNow} from '../../store/device/selectors';
 import {useAppSelector} from '../../store/hooks';
-import type {DayMetrics, WeekMetrics} from './gridMetrics';
+import {getMinuteLeft, type DayMetrics, type WeekMetrics} from './gridMetrics';
 import GridText from './GridText';
 
 const DAY_MARKER_HEIGHT = 24;
@@ -41,13 +41,11 @@ export const DayTimeMarker = ({metrics}: {metrics: DayMetrics}) => {
 export const WeekTimeMarker = ({metrics}: {metrics: WeekMetrics}) => {
   const styles = useStyles();
   const minute = useCurrentMinute();
-  const {startMinute, endMinute, minuteWidth} = metrics;
+  const {startMinute, endMinute} = metrics.axis;
   return (
     startMinute <= minute &&
     minute <= endMinute && (
-      <View
-        style={[styles.weekLine, {left: (minute - startMinute) * minuteWidth}]}
-      />
+      <View style={[styles.weekLine, {left: getMinuteLeft(minute, metrics)}]} />
     )
   );
 };

@@ -18,6 +18,8 @@ import type {CalendarActions, Frame} from './types';
 const PRESS_PRECISION_MINUTES = 30;
 /** The height that a segment's text needs at most. */
 const TEXT_MINUTES = 120;
+/** A segment this long can fill the screen with its start out of view. */
+const LONG_SEGMENT_MINUTES = 360;
 
 type DayLanesProps = {
   date: LocalDate;
@@ -48,9 +50,11 @@ const DayLanes = ({
   });
 
   const getTextOffset = ({startMinute, endMinute}: Segment): number =>
-    startMinute === 0
-      ? Math.max(Math.min(topMinute, endMinute - TEXT_MINUTES), 0) *
-        minuteHeight
+    endMinute - startMinute >= LONG_SEGMENT_MINUTES
+      ? Math.max(
+          Math.min(topMinute, endMinute - TEXT_MINUTES) - startMinute,
+          0,
+        ) * minuteHeight
       : 0;
 
   const bookPoint = ({x, y}: Point): void =>

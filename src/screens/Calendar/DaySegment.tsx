@@ -4,6 +4,7 @@ import {MIN_TOUCH_SIZE, SPACING, TYPOGRAPHY} from '../../constants/theme';
 import {STATUS_LABELS} from '../../domain/bookingLabels';
 import {
   ALL_SPACES_LABEL,
+  formatSegmentTimes,
   getBlockTitle,
   TURNAROUND_LABELS,
 } from '../../domain/calendar/segmentLabels';
@@ -16,6 +17,7 @@ import SegmentButton, {type SegmentProps} from './SegmentButton';
 
 /** From this many lines, the name and the times may wrap. */
 const MIN_WRAPPING_LINE_COUNT = 7;
+const MIN_WRAPPING_WIDTH = 76;
 const MIN_DETAIL_WIDTH = 56;
 
 type DaySegmentProps = SegmentProps & {
@@ -25,7 +27,7 @@ type DaySegmentProps = SegmentProps & {
 
 const DaySegment = ({textOffset, ...props}: DaySegmentProps) => {
   const styles = useStyles();
-  const {formatTimeRange} = useFormatter();
+  const formatter = useFormatter();
   const {fontScale} = useLayoutSize();
   const {segment, space, frame} = props;
   const lineCount = Math.floor(
@@ -74,9 +76,12 @@ const DaySegment = ({textOffset, ...props}: DaySegmentProps) => {
   const {status, clientName, guestCount} = segment.item;
   const hasDetails = !isShort && frame.width >= MIN_DETAIL_WIDTH;
   const wrappedLineCount =
-    hasDetails && lineCount >= MIN_WRAPPING_LINE_COUNT ? 2 : 1;
+    frame.width >= MIN_WRAPPING_WIDTH * fontScale &&
+    lineCount >= MIN_WRAPPING_LINE_COUNT
+      ? 2
+      : 1;
   const details = [
-    formatTimeRange(segment.interval),
+    formatSegmentTimes(segment, formatter),
     formatCount(guestCount, 'guest'),
     ...(status === 'confirmed' ? [] : [STATUS_LABELS[status]]),
   ].slice(0, hasDetails ? lineCount - 1 : 0);

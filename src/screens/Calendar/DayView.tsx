@@ -5,7 +5,7 @@ import {Animated, StyleSheet, useWindowDimensions, View} from 'react-native';
 import Notice from '../../components/Notice';
 import {SPACING} from '../../constants/theme';
 import {getWallMinute, listSegments} from '../../domain/calendar/segments';
-import {getFocusMinute, MINUTES_PER_HOUR} from '../../domain/calendar/timeAxis';
+import {getTopMinute, MINUTES_PER_HOUR} from '../../domain/calendar/timeAxis';
 import {getDurationMinutes} from '../../domain/time/intervals';
 import {MINUTES_PER_DAY} from '../../domain/time/localDates';
 import {formatDuration} from '../../domain/time/timeFormatter';
@@ -36,11 +36,10 @@ const DayView = ({date, schedule, actions}: CalendarViewProps) => {
   const {gutterWidth, minuteHeight, hasOverflow} = metrics;
   const segments = listSegments(schedule, date, timeZone);
   // Read without a subscription, so that the minute tick does not render the grid.
-  const focusMinute = isToday
+  const currentMinute = isToday
     ? getWallMinute(selectNow(store.getState()), timeZone)
-    : getFocusMinute(segments, workspace);
-  const topHour = Math.max(Math.floor(focusMinute / MINUTES_PER_HOUR) - 1, 0);
-  const topMinute = topHour * MINUTES_PER_HOUR;
+    : null;
+  const topMinute = getTopMinute(segments, workspace, currentMinute);
   const clockChangeMinutes =
     MINUTES_PER_DAY - getDurationMinutes(getDayInterval(date, timeZone));
 

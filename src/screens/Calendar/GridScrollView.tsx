@@ -11,6 +11,8 @@ import {FLOATING_BUTTON_CLEARANCE} from '../../components/FloatingButton';
 import {RADIUS, SPACING} from '../../constants/theme';
 import type {LocalDate} from '../../domain/time/localDates';
 import {createThemedStyles} from '../../hooks/useTheme';
+import {selectIsOffline} from '../../store/device/selectors';
+import {useAppSelector} from '../../store/hooks';
 
 type GridScrollViewProps = {
   date: LocalDate;
@@ -30,6 +32,7 @@ const GridScrollView = ({
   children,
 }: GridScrollViewProps) => {
   const styles = useStyles();
+  const isOffline = useAppSelector(selectIsOffline);
   const scrollRef = useRef<ScrollView>(null);
   const [isLaidOut, setIsLaidOut] = useState(false);
 
@@ -51,7 +54,7 @@ const GridScrollView = ({
         contentContainerStyle={styles.content}>
         {children}
       </ScrollView>
-      {hasBookingHint && (
+      {hasBookingHint && !isOffline && (
         <View style={styles.hint}>
           <AppText variant="detail" color="textMuted">
             Nothing booked. Press and hold a time to book it.

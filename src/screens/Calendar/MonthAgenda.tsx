@@ -2,9 +2,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import type {ReactNode} from 'react';
 import {FlatList, StyleSheet, View} from 'react-native';
-import WallCalendarIllustration from '../../assets/WallCalendarIllustration';
 import AppText from '../../components/AppText';
-import EmptyState from '../../components/EmptyState';
 import {FLOATING_BUTTON_CLEARANCE} from '../../components/FloatingButton';
 import SectionHeader from '../../components/SectionHeader';
 import TextButton from '../../components/TextButton';
@@ -15,6 +13,7 @@ import {formatCount} from '../../domain/text';
 import {useFormatter} from '../../hooks/useFormatter';
 import BookingCard from '../Common/BookingCard';
 import SyncRefreshControl from '../Common/SyncRefreshControl';
+import EmptyMonth from './EmptyMonth';
 import type {CalendarViewProps} from './types';
 import {useAgenda} from './useAgenda';
 
@@ -26,12 +25,7 @@ type MonthAgendaProps = CalendarViewProps & {
   children?: ReactNode;
 };
 
-const MonthAgenda = ({
-  period,
-  schedule,
-  actions,
-  children,
-}: MonthAgendaProps) => {
+const MonthAgenda = ({period, schedule, children}: MonthAgendaProps) => {
   const {formatRelativeDate} = useFormatter();
   const {rows, listedCount, earlierCount, isFolded, toggleEarlier} = useAgenda(
     schedule.bookings,
@@ -59,19 +53,6 @@ const MonthAgenda = ({
       />
     );
 
-  const emptyTexts =
-    schedule.hiddenBookingCount > 0
-      ? {
-          title: 'No bookings match',
-          message: `Change the filters to see the rest of ${monthName}.`,
-        }
-      : {
-          title: `No bookings in ${monthName}`,
-          message: actions.bookSlot
-            ? 'Tap a day to see its hours, or + to take a booking.'
-            : 'Bookings for this month will show here.',
-        };
-
   return (
     <FlatList
       data={rows}
@@ -86,9 +67,9 @@ const MonthAgenda = ({
         </>
       }
       ListEmptyComponent={
-        <EmptyState
-          illustration={<WallCalendarIllustration />}
-          {...emptyTexts}
+        <EmptyMonth
+          monthName={monthName}
+          hasHiddenBookings={schedule.hiddenBookingCount > 0}
         />
       }
       renderItem={({item}) => (

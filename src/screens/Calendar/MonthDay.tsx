@@ -14,9 +14,13 @@ import GridText from './GridText';
 import Hatching from './Hatching';
 
 const MAX_MARK_COUNT = 4;
-/** The marks that fit beside the count of the others. */
-const OVERFLOW_MARK_COUNTS = {dots: 2, names: 3};
 const MAX_CELL_SIZES = {dots: 120, names: 240};
+
+/** Each digit of the count of the other bookings takes the room of one mark. */
+const getMarkCount = (bookingCount: number): number =>
+  bookingCount > MAX_MARK_COUNT
+    ? MAX_MARK_COUNT - String(bookingCount).length
+    : bookingCount;
 
 type MonthDayProps = {
   date: LocalDate;
@@ -37,10 +41,7 @@ const MonthDay = ({
 }: MonthDayProps) => {
   const {formatDate} = useFormatter();
   const {bookings, blockCoverage} = summary;
-  const markedBookings =
-    bookings.length > MAX_MARK_COUNT
-      ? bookings.slice(0, OVERFLOW_MARK_COUNTS[marks])
-      : bookings;
+  const markedBookings = bookings.slice(0, getMarkCount(bookings.length));
   const overflowCount = bookings.length - markedBookings.length;
 
   return (

@@ -1,3 +1,4 @@
+import noop from 'lodash/noop';
 import {Pressable, StyleSheet} from 'react-native';
 import {
   GestureDetector,
@@ -6,6 +7,7 @@ import {
 import type {LocalDate} from '../../domain/time/localDates';
 
 const LONG_PRESS_DURATION_MS = 400;
+const MAX_TAP_DURATION_MS = 300;
 
 export type Point = {x: number; y: number};
 
@@ -35,6 +37,9 @@ const SlotSurface = ({date, onLongPress, onPress}: SlotSurfaceProps) => {
         tabIndex={-1}
         testID={testID}
         onPress={onPress}
+        // Keeps the release of a long press from counting as a tap.
+        onLongPress={noop}
+        delayLongPress={MAX_TAP_DURATION_MS}
         style={styles.surface}
       />
     </GestureDetector>

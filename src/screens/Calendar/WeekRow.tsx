@@ -2,13 +2,10 @@ import clamp from 'lodash/clamp';
 import {View} from 'react-native';
 import Touchable from '../../components/Touchable';
 import {RADIUS, SPACING} from '../../constants/theme';
-import {
-  positionSegments,
-  type PositionedSegment,
-} from '../../domain/calendar/laneLayout';
+import {positionSegments} from '../../domain/calendar/laneLayout';
 import {getShortWeekdayName, getWeekday} from '../../domain/calendar/periods';
 import type {Segment} from '../../domain/calendar/segments';
-import {MINUTES_PER_HOUR} from '../../domain/calendar/timeAxis';
+import {fromAxisOffset, MINUTES_PER_HOUR} from '../../domain/calendar/timeAxis';
 import type {LocalDate} from '../../domain/time/localDates';
 import type {Space} from '../../domain/types';
 import {useFormatter} from '../../hooks/useFormatter';
@@ -17,13 +14,12 @@ import {selectToday} from '../../store/cache/selectors';
 import {useAppSelector} from '../../store/hooks';
 import {WeekTimeMarker} from './CurrentTime';
 import DayNumber from './DayNumber';
-import {SEGMENT_GAP, WEEK_ROW_PADDING, type WeekMetrics} from './gridMetrics';
+import {getMinuteLeft, WEEK_ROW_PADDING, type WeekMetrics} from './gridMetrics';
 import GridText from './GridText';
 import SlotSurface, {type Point} from './SlotSurface';
-import type {CalendarActions, Frame} from './types';
+import type {CalendarActions} from './types';
+import {buildWeekBar, findOuterName} from './weekBars';
 import WeekSegment from './WeekSegment';
-
-const MIN_BAR_SIZE = 4;
 
 type WeekRowProps = {
   date: LocalDate;
@@ -45,36 +41,20 @@ const WeekRow = ({
   const styles = useStyles();
   const {formatDate} = useFormatter();
   const isToday = useAppSelector(selectToday) === date;
-  const {startMinute, endMinute, minuteWidth} = metrics;
+  const {axis, minuteWidth} = metrics;
   const laneHeight = (height - 2 * WEEK_ROW_PADDING) / spaces.length;
   const hasLaneNames = metrics.hasLaneNames && height === metrics.rowHeight;
   const openDay = (): void => actions.openDay(date);
 
-  const getLeft = (minute: number): number =>
-    (clamp(minute, startMinute, endMinute) - startMinute) * minuteWidth;
-
-  const getFrame = (segment: PositionedSegment): Frame => ({
-    left: getLeft(segment.startMinute) + 1,
-    width: Math.max(
-      getLeft(segment.endMinute) - getLeft(segment.startMinute) - 1,
-      MIN_BAR_SIZE,
-    ),
-    top: segment.laneStart * laneHeight + SEGMENT_GAP / 2,
-    height: Math.max(
-      (segment.laneEnd - segment.laneStart) * laneHeight - SEGMENT_GAP,
-      MIN_BAR_SIZE,
-    ),
-  });
+  const bars = positionSegments(segments, spaces).map(segment =>
+    buildWeekBar(segment, metrics, laneHeight),
+  );
 
   const bookPoint = ({x, y}: Point): void =>
     actions.bookSlot?.({
       date,
       space: spaces[clamp(Math.floor(y / laneHeight), 0, spaces.length - 1)],
-      minute: clamp(
-        startMinute + Math.round(x / minuteWidth),
-        startMinute,
-        endMinute - 1,
-      ),
+      minute: Math.round(fromAxisOffset(x / minuteWidth, axis)),
       precisionMinutes: MINUTES_PER_HOUR,
     });
 
@@ -99,21 +79,31 @@ const WeekRow = ({
         ))}
       </View>
       <View style={styles.track}>
+        <View
+          style={[
+            styles.tick,
+            styles.night,
+            {width: axis.nightLength * minuteWidth},
+          ]}
+        />
         {metrics.tickMinutes.map(minute => (
-          <View key={minute} style={[styles.tick, {left: getLeft(minute)}]} />
+          <View
+            key={minute}
+            style={[styles.tick, {left: getMinuteLeft(minute, metrics)}]}
+          />
         ))}
         <SlotSurface
           date={date}
           onPress={openDay}
           onLongPress={actions.bookSlot && bookPoint}
         />
-        {positionSegments(segments, spaces).map(segment => (
+        {bars.map(bar => (
           <WeekSegment
-            key={`${segment.kind} ${segment.item.id}`}
-            segment={segment}
-            space={spaces.find(({id}) => id === segment.item.spaceId)}
+            key={`${bar.segment.kind} ${bar.segment.item.id}`}
+            {...bar}
+            outerName={findOuterName(bar, bars, metrics)}
+            space={spaces.find(({id}) => id === bar.segment.item.spaceId)}
             date={date}
-            frame={getFrame(segment)}
             actions={actions}
           />
         ))}
@@ -145,6 +135,7 @@ const useStyles = createThemedStyles(colors => ({
   },
   laneMark: {width: 3, height: '80%', borderRadius: RADIUS.pill, opacity: 0.7},
   track: {flex: 1},
+  night: {opacity: 0.5},
   tick: {
     position: 'absolute',
     top: -WEEK_ROW_PADDING,

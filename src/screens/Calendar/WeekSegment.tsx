@@ -3,6 +3,7 @@ import AppText from '../../components/AppText';
 import {SPACING, TYPOGRAPHY} from '../../constants/theme';
 import {
   ALL_SPACES_LABEL,
+  formatSegmentTimes,
   getBlockTitle,
 } from '../../domain/calendar/segmentLabels';
 import {joinDetails} from '../../domain/text';
@@ -11,18 +12,27 @@ import {useLayoutSize} from '../../hooks/useLayoutSize';
 import {createThemedStyles} from '../../hooks/useTheme';
 import BookingShape, {BookingText} from './BookingShape';
 import SegmentButton, {type SegmentProps} from './SegmentButton';
+import type {OuterName} from './weekBars';
 
 const MIN_NAME_WIDTH = 24;
+const MIN_REASON_WIDTH = 56;
 const MIN_TIMES_WIDTH = 76;
 
-const WeekSegment = (props: SegmentProps) => {
+type WeekSegmentProps = SegmentProps & {outerName: OuterName | null};
+
+const WeekSegment = ({outerName, ...props}: WeekSegmentProps) => {
   const styles = useStyles();
-  const {formatTimeRange} = useFormatter();
+  const formatter = useFormatter();
   const {fontScale} = useLayoutSize();
   const {segment, space, frame} = props;
   const hasRoom = (width: number, height: number): boolean =>
     frame.width >= width * fontScale && frame.height >= height * fontScale;
-  const hasName = hasRoom(MIN_NAME_WIDTH, TYPOGRAPHY.caption.fontSize - 1);
+  const hasName =
+    !outerName &&
+    hasRoom(
+      segment.kind === 'block' ? MIN_REASON_WIDTH : MIN_NAME_WIDTH,
+      TYPOGRAPHY.caption.fontSize - 1,
+    );
 
   if (segment.kind === 'block') {
     return (
@@ -45,7 +55,7 @@ const WeekSegment = (props: SegmentProps) => {
   }
   if (segment.kind !== 'booking') {
     return (
-      <View style={[styles.turnaround, frame]}>
+      <View style={[styles.decoration, frame]}>
         <View
           style={[styles.turnaroundLine, {backgroundColor: space?.color}]}
         />
@@ -55,23 +65,42 @@ const WeekSegment = (props: SegmentProps) => {
 
   const {status, clientName} = segment.item;
   return (
-    <SegmentButton {...props}>
-      <BookingShape
-        status={status}
-        color={space?.color}
-        style={hasName ? styles.body : styles.emptyBody}>
-        {hasName && (
-          <BookingText status={status} ellipsizeMode="clip">
+    <>
+      {outerName && (
+        <View
+          aria-hidden
+          style={[
+            styles.decoration,
+            outerName.frame,
+            {alignItems: outerName.alignItems},
+          ]}>
+          <AppText
+            variant="caption"
+            color="textMuted"
+            numberOfLines={1}
+            style={styles.outerName}>
             {clientName}
-          </BookingText>
-        )}
-        {hasRoom(MIN_TIMES_WIDTH, 2 * TYPOGRAPHY.caption.lineHeight) && (
-          <BookingText status={status} variant="caption">
-            {formatTimeRange(segment.interval)}
-          </BookingText>
-        )}
-      </BookingShape>
-    </SegmentButton>
+          </AppText>
+        </View>
+      )}
+      <SegmentButton {...props}>
+        <BookingShape
+          status={status}
+          color={space?.color}
+          style={hasName ? styles.body : styles.emptyBody}>
+          {hasName && (
+            <BookingText status={status} ellipsizeMode="clip">
+              {clientName}
+            </BookingText>
+          )}
+          {hasRoom(MIN_TIMES_WIDTH, 2 * TYPOGRAPHY.caption.lineHeight) && (
+            <BookingText status={status} variant="caption">
+              {formatSegmentTimes(segment, formatter)}
+            </BookingText>
+          )}
+        </BookingShape>
+      </SegmentButton>
+    </>
   );
 };
 
@@ -90,7 +119,8 @@ const useStyles = createThemedStyles(colors => ({
     alignSelf: 'center',
     backgroundColor: colors.surfaceMuted,
   },
-  turnaround: {
+  outerName: {maxWidth: '100%'},
+  decoration: {
     position: 'absolute',
     justifyContent: 'center',
     pointerEvents: 'none',

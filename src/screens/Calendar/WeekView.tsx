@@ -1,12 +1,14 @@
 import sumBy from 'lodash/sumBy';
+import Moon from 'lucide-react-native/icons/moon';
 import {useState} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import Icon from '../../components/Icon';
 import {listDates} from '../../domain/calendar/periods';
 import {listSegments} from '../../domain/calendar/segments';
-import {getVisibleRange} from '../../domain/calendar/timeAxis';
+import {getTimeAxis} from '../../domain/calendar/timeAxis';
 import {useLayoutSize} from '../../hooks/useLayoutSize';
 import {useWorkspace} from '../../hooks/useWorkspace';
-import {getWeekMetrics} from './gridMetrics';
+import {getMinuteLeft, getWeekMetrics} from './gridMetrics';
 import GridScrollView from './GridScrollView';
 import HourLabel from './HourLabel';
 import SwipeArea from './SwipeArea';
@@ -34,7 +36,7 @@ const WeekView = ({
     {...useLayoutSize(), width},
     viewportHeight,
     spaces.length,
-    getVisibleRange(weekSegments, workspace),
+    getTimeAxis(weekSegments, workspace),
   );
   const rows = days.map(day => ({
     ...day,
@@ -50,18 +52,22 @@ const WeekView = ({
     rows.filter(row => row.date <= selectedDate),
     'height',
   );
-  const axisLeft =
-    metrics.dateWidth + metrics.laneLabelWidth - HOUR_LABEL_WIDTH / 2;
+  const axisLeft = metrics.dateWidth + metrics.laneLabelWidth;
 
   return (
     <>
       <View style={styles.axis}>
+        {metrics.axis.nightLength > 0 && (
+          <View style={[styles.nightIcon, {left: axisLeft}]}>
+            <Icon icon={Moon} size={12} color="textMuted" />
+          </View>
+        )}
         {metrics.tickMinutes.map(minute => (
           <HourLabel
             key={minute}
             minute={minute}
             left={
-              axisLeft + (minute - metrics.startMinute) * metrics.minuteWidth
+              axisLeft + getMinuteLeft(minute, metrics) - HOUR_LABEL_WIDTH / 2
             }
             top={0}
             width={HOUR_LABEL_WIDTH}
@@ -95,4 +101,5 @@ export default WeekView;
 
 const styles = StyleSheet.create({
   axis: {height: 22, overflow: 'hidden'},
+  nightIcon: {position: 'absolute', top: 2, marginLeft: -4},
 });

@@ -1,10 +1,11 @@
 /** The sizes of the Day and Week grids, in dp. */
 import {MIN_TOUCH_SIZE} from '../../constants/theme';
 import {DAYS_PER_WEEK} from '../../domain/calendar/periods';
-import type {MinuteRange} from '../../domain/calendar/segments';
 import {
   listTickMinutes,
   MINUTES_PER_HOUR,
+  toAxisOffset,
+  type TimeAxis,
 } from '../../domain/calendar/timeAxis';
 
 /** For text in a column whose width cannot grow, such as one of seven. */
@@ -36,7 +37,8 @@ export type DayMetrics = {
   hasOverflow: boolean;
 };
 
-export type WeekMetrics = MinuteRange & {
+export type WeekMetrics = {
+  axis: TimeAxis;
   dateWidth: number;
   hasLaneNames: boolean;
   laneLabelWidth: number;
@@ -72,7 +74,7 @@ export const getWeekMetrics = (
   {width, fontScale, isWide}: ScreenSize,
   viewportHeight: number,
   laneCount: number,
-  range: MinuteRange,
+  axis: TimeAxis,
 ): WeekMetrics => {
   const gridFontScale = Math.min(fontScale, MAX_GRID_FONT_SCALE);
   const dateWidth = DATE_COLUMN_WIDTH * gridFontScale;
@@ -82,19 +84,19 @@ export const getWeekMetrics = (
     : LANE_MARK_WIDTH;
   const minuteWidth =
     (width - dateWidth - laneLabelWidth - LANE_MARK_WIDTH) /
-    (range.endMinute - range.startMinute);
+    toAxisOffset(axis.endMinute, axis);
   const fittingRowHeight = Math.max(
     Math.floor(viewportHeight / DAYS_PER_WEEK),
     MIN_TOUCH_SIZE * gridFontScale + 2 * WEEK_ROW_PADDING,
   );
   return {
-    ...range,
+    axis,
     dateWidth,
     hasLaneNames,
     laneLabelWidth,
     minuteWidth,
     tickMinutes: listTickMinutes(
-      range,
+      axis,
       (MIN_TICK_SPACING * gridFontScale) / minuteWidth,
     ),
     rowHeight: Math.max(
@@ -104,3 +106,9 @@ export const getWeekMetrics = (
     emptyRowHeight: fittingRowHeight,
   };
 };
+
+/** The position of a wall-clock minute within a row of Week. */
+export const getMinuteLeft = (
+  minute: number,
+  {axis, minuteWidth}: WeekMetrics,
+): number => toAxisOffset(minute, axis) * minuteWidth;
