@@ -1,6 +1,7 @@
 import axios, {
   isAxiosError,
   type AxiosAdapter,
+  type AxiosError,
   type AxiosInstance,
 } from 'axios';
 import {ApiError} from './errors';
@@ -13,6 +14,18 @@ type ApiClientOptions = {
   apiUrl: string;
   token: string | null;
   httpAdapter?: AxiosAdapter;
+};
+
+/** A failed download's body is a blob too. A proxy's error page is not JSON. */
+const decodeErrorBody = async ({
+  config,
+  response,
+}: AxiosError): Promise<void> => {
+  if (response && config?.responseType === 'blob') {
+    response.data = await new Response(response.data as Blob)
+      .json()
+      .catch(() => undefined);
+  }
 };
 
 /** Every failed request of the returned client rejects with an `ApiError`. */
@@ -30,8 +43,12 @@ export const createApiClient = ({
     config.headers.setAuthorization(token ? `Bearer ${token}` : false);
     return config;
   });
-  client.interceptors.response.use(undefined, (error: unknown) => {
-    throw isAxiosError(error) ? new ApiError(error) : error;
+  client.interceptors.response.use(undefined, async (error: unknown) => {
+    if (!isAxiosError(error)) {
+      throw error;
+    }
+    await decodeErrorBody(error);
+    throw new ApiError(error);
   });
   return client;
 };

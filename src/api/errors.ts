@@ -7,8 +7,9 @@ import type {
   ValidationErrorResponse,
 } from './schema';
 
-/** The server's codes, and two for a request that got no response. */
-export type ApiErrorCode = ErrorResponse['code'] | 'network_error' | 'timeout';
+/** The server's codes, and three for a request that got no response. */
+export type ApiErrorCode =
+  ErrorResponse['code'] | 'network_error' | 'timeout' | 'aborted';
 
 type ErrorBody = Partial<ConflictErrorResponse & ValidationErrorResponse>;
 
@@ -18,6 +19,9 @@ const getErrorCode = ({
   response,
   code,
 }: AxiosError<ErrorBody>): ApiErrorCode => {
+  if (code === 'ERR_CANCELED') {
+    return 'aborted';
+  }
   if (!response) {
     return code === 'ECONNABORTED' || code === 'ETIMEDOUT'
       ? 'timeout'

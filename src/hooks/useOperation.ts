@@ -6,8 +6,9 @@ import {catchApiError, type Result} from '../store/requests';
 import {getErrorText} from '../utils/errorText';
 import {showErrorToast} from '../utils/toast';
 
-/** These end the session or the workspace, and the next screen says so. */
-const GLOBALLY_HANDLED_CODES: ApiErrorCode[] = [
+/** The user cancelled, or the session or workspace has ended and the next screen says so. */
+const SILENT_CODES: ApiErrorCode[] = [
+  'aborted',
   'unauthorized',
   'workspace_not_found',
 ];
@@ -35,9 +36,7 @@ export const useOperation = <Args extends unknown[], Value>(
       const result = await store.runSaga(() => catchApiError(saga(...args)));
       if (
         !result.ok &&
-        ![...GLOBALLY_HANDLED_CODES, ...handledCodes].includes(
-          result.error.code,
-        )
+        ![...SILENT_CODES, ...handledCodes].includes(result.error.code)
       ) {
         showErrorToast(getErrorText(result.error));
       }

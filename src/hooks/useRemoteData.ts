@@ -11,6 +11,8 @@ export type RemoteData<Value> = {
   data: Value | undefined;
   error: ApiError | undefined;
   reload: () => void;
+  /** Shows the result of a write at once, and reloads. */
+  updateData: (update: (data: Value | undefined) => Value) => void;
 };
 
 type LoadState<Value> = {argsKey: string; data?: Value; error?: ApiError};
@@ -59,7 +61,12 @@ export const useRemoteData = <Args extends unknown[], Value>(
     setReloadCount(count => count + 1);
   };
 
+  const updateData: RemoteData<Value>['updateData'] = update => {
+    setState(previous => ({...previous, data: update(previous.data)}));
+    reload();
+  };
+
   const {data, error}: LoadState<Value> =
     state.argsKey === argsKey ? state : {argsKey};
-  return {data, error, reload};
+  return {data, error, reload, updateData};
 };

@@ -52,7 +52,7 @@ export function* callApi<Args extends unknown[], Value>(
     yield* put(serverReachabilityChanged(true));
     return result.value;
   }
-  if (result.error.status === null) {
+  if (result.error.status === null && result.error.code !== 'aborted') {
     yield* put(serverReachabilityChanged(false));
   }
   // A late 401 for an earlier token must not end the current session.

@@ -23,7 +23,7 @@ const buildResponse = (
   status,
   statusText: '',
   headers: {},
-  data: JSON.stringify(body) ?? '',
+  data: body instanceof Blob ? body : (JSON.stringify(body) ?? ''),
 });
 
 /** An in-memory server behind an axios adapter. `test/contract` keeps it faithful to the real one. */

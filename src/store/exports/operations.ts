@@ -1,0 +1,28 @@
+import {select} from 'typed-redux-saga';
+import {exportBookings} from '../../api/exports';
+import {
+  EXPORT_MEDIA_TYPES,
+  type ExportFormat,
+  type ExportRange,
+} from '../../domain/exports';
+import type {DownloadedFile} from '../../domain/files';
+import {serializeInterval} from '../../domain/time/intervals';
+import {getDateRangeInterval} from '../../domain/time/zonedTime';
+import {selectTimeZone} from '../cache/selectors';
+import type {Saga} from '../effects';
+import {callWorkspaceApi} from '../requests';
+
+export function* downloadExport(
+  format: ExportFormat,
+  {firstDate, lastDate}: ExportRange,
+): Saga<DownloadedFile> {
+  const timeZone = yield* select(selectTimeZone);
+  const interval = serializeInterval(
+    getDateRangeInterval(firstDate, lastDate, timeZone),
+  );
+  return {
+    name: `bookings-${firstDate}-to-${lastDate}.${format}`,
+    mediaType: EXPORT_MEDIA_TYPES[format],
+    content: yield* callWorkspaceApi(exportBookings, format, interval),
+  };
+}
