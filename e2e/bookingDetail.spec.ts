@@ -20,6 +20,17 @@ test('a deposit shows its badge and adds a history entry', async ({page}) => {
   await expect(page.getByText('Deposit marked as paid: £200')).toBeVisible();
 });
 
+test('the toast that follows the deposit sheet undoes the deposit', async ({
+  page,
+}) => {
+  await openNewBooking(page);
+  await recordDeposit(page, '200');
+
+  await pressButton(page, 'Undo');
+
+  await expect(page.getByText('Deposit undone: £200')).toBeVisible();
+});
+
 test('a confirmed booking shows as confirmed on Today', async ({page}) => {
   await openNewBooking(page);
 

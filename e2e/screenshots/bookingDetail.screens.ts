@@ -28,6 +28,7 @@ test('Booking detail', async ({page, captureScreen}) => {
   await getButton(page, 'Keep booking').waitFor();
   await captureScreen('detail-cancel');
   await pressButton(page, 'Keep booking');
+  await pressButton(page, 'Show earlier changes');
   await page.getByText('Booking created').click();
   await captureScreen('detail-history');
 });

@@ -3,6 +3,7 @@ import sumBy from 'lodash/sumBy';
 import {getDueAmount} from './balance';
 import {toThousandths} from './money';
 import {formatCount} from './text';
+import {serializeInstant} from './time/intervals';
 import {
   addLocalDays,
   countDaysBetween,
@@ -26,22 +27,24 @@ export const findAttentionLists = (
   today: LocalDate,
   timeZone: string,
 ): AttentionLists => {
-  const getDayEnd = (dayOffset: number): number =>
-    getDayInterval(addLocalDays(today, dayOffset), timeZone).end;
-  const todayStart = getDayEnd(-1);
-  const startLimit = getDayEnd(ATTENTION_DAYS);
-  const creationLimit = getDayEnd(-ATTENTION_DAYS);
-  const isPastOrNear = ({start}: Booking): boolean =>
-    Date.parse(start) < startLimit;
-
+  // UTC instants compare as text, which saves parsing every cached booking.
+  const [todayStart, startLimit, creationLimit] = [
+    -1,
+    ATTENTION_DAYS,
+    -ATTENTION_DAYS,
+  ].map(dayOffset =>
+    serializeInstant(
+      getDayInterval(addLocalDays(today, dayOffset), timeZone).end,
+    ),
+  );
   const unconfirmedBookings = bookings.filter(
-    booking =>
-      booking.status === 'pending' &&
-      Date.parse(booking.end) > todayStart &&
-      (isPastOrNear(booking) || Date.parse(booking.createdAt) < creationLimit),
+    ({status, start, end, createdAt}) =>
+      status === 'pending' &&
+      end > todayStart &&
+      (start < startLimit || createdAt < creationLimit),
   );
   const dueBookings = bookings.filter(
-    booking => getDueAmount(booking) !== null && isPastOrNear(booking),
+    booking => booking.start < startLimit && getDueAmount(booking) !== null,
   );
   return {
     unconfirmedBookings,

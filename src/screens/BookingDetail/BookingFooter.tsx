@@ -22,7 +22,7 @@ const BookingFooter = ({booking, actions}: BookingFooterProps) => {
   };
   return (
     <>
-      {conflict && booking.status === 'cancelled' && (
+      {conflict && (
         <Notice
           tone="danger"
           text={`Can’t restore: that time is now ${conflict.kind === 'block' ? 'blocked' : 'taken'}`}>

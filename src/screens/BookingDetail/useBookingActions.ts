@@ -33,7 +33,7 @@ export type BookingActions = {
 export const useBookingActions = (booking: Booking): BookingActions => {
   const {member} = useWorkspace();
   const isOffline = useAppSelector(selectIsOffline);
-  const writes = useBookingWrites();
+  const writes = useBookingWrites(booking.version);
   const [openOverlay, setOpenOverlay] = useState<OpenOverlay | null>(null);
   const nextSteps = listNextSteps(member, booking);
 

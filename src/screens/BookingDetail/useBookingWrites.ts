@@ -10,6 +10,8 @@ import {showErrorToast, showToast} from '../../utils/toast';
 
 type Write = (booking: Booking) => Promise<void>;
 
+type WriteFailure = {error: ApiError; booking: Booking};
+
 export type BookingWrites = {
   confirmBooking: Write;
   cancelBooking: Write;
@@ -20,13 +22,13 @@ export type BookingWrites = {
   isRunning: boolean;
   /** The last write was refused with a version mismatch. */
   isOutdated: boolean;
-  /** The booking or block that the last write conflicted with. */
+  /** The booking or block that the last write conflicted with, until the booking is edited. */
   conflict: Conflict | null;
   clearError: () => void;
 };
 
 /** The writes that need no form, with their toasts. */
-export const useBookingWrites = (): BookingWrites => {
+export const useBookingWrites = (currentVersion: number): BookingWrites => {
   const navigation = useNavigation();
   const transition = useOperation(operations.applyTransition, [
     'version_mismatch',
@@ -39,7 +41,7 @@ export const useBookingWrites = (): BookingWrites => {
   const undeletion = useOperation(operations.applyTransition, [
     'schedule_conflict',
   ]);
-  const [error, setError] = useState<ApiError | null>(null);
+  const [failure, setFailure] = useState<WriteFailure | null>(null);
 
   const runTransition = async (
     booking: Booking,
@@ -47,7 +49,7 @@ export const useBookingWrites = (): BookingWrites => {
     successText: string,
   ): Promise<void> => {
     const result = await transition.run(booking, name);
-    setError(result.ok ? null : result.error);
+    setFailure(result.ok ? null : {error: result.error, booking});
     if (result.ok) {
       showToast(successText);
     }
@@ -55,7 +57,7 @@ export const useBookingWrites = (): BookingWrites => {
 
   const cancelFollowing: Write = async booking => {
     const result = await seriesCancellation.run(booking);
-    setError(result.ok ? null : result.error);
+    setFailure(result.ok ? null : {error: result.error, booking});
     if (result.ok) {
       showToast(`${formatCount(result.value.length, 'booking')} cancelled`);
     }
@@ -73,7 +75,7 @@ export const useBookingWrites = (): BookingWrites => {
   const deleteBooking: Write = async booking => {
     const result = await deletion.run(booking);
     if (!result.ok) {
-      return setError(result.error);
+      return setFailure({error: result.error, booking});
     }
     if (navigation.isFocused()) {
       navigation.goBack();
@@ -99,8 +101,11 @@ export const useBookingWrites = (): BookingWrites => {
       transition.isRunning ||
       seriesCancellation.isRunning ||
       deletion.isRunning,
-    isOutdated: error?.code === 'version_mismatch',
-    conflict: error?.conflict ?? null,
-    clearError: () => setError(null),
+    isOutdated: failure?.error.code === 'version_mismatch',
+    conflict:
+      failure?.booking.version === currentVersion
+        ? failure.error.conflict
+        : null,
+    clearError: () => setFailure(null),
   };
 };

@@ -75,8 +75,8 @@ const NeedsAttentionScreen = ({navigation}: ScreenProps<'NeedsAttention'>) => {
             {bookings.length > 0 && (
               <AppText variant="detail" color="textMuted">
                 {isBalanceList
-                  ? `${formatMoney(dueAmount)} is due for past events and those in the next ${ATTENTION_DAYS} days.`
-                  : `Still pending after ${ATTENTION_DAYS} days, or with the event in the next ${ATTENTION_DAYS} days.`}
+                  ? `${formatMoney(dueAmount)} is overdue, or due within ${ATTENTION_DAYS} days.`
+                  : `Pending for ${ATTENTION_DAYS} days, or close to the event.`}
               </AppText>
             )}
           </View>
