@@ -1,10 +1,14 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import {createSocketPushGateway} from '../../src/platform/socketPushGateway';
 import type {PlatformServices} from '../../src/platform/types';
 import {showToast} from '../../src/utils/toast';
 import PlainPhoneInput from '../PlainPhoneInput';
 import BrowserDateTimeWheel from './BrowserDateTimeWheel';
 import BrowserGradient from './BrowserGradient';
 import {getBrowserLocale} from './browserLocale';
+import {createBrowserNotifier} from './browserNotifier';
+
+const API_URL = import.meta.env.VITE_API_URL ?? 'http://127.0.0.1:8000';
 
 const subscribeToNetwork: PlatformServices['subscribeToNetwork'] = listener => {
   const controller = new AbortController();
@@ -18,9 +22,11 @@ const subscribeToNetwork: PlatformServices['subscribeToNetwork'] = listener => {
 };
 
 export const createPreviewServices = (): PlatformServices => ({
-  apiUrl: import.meta.env.VITE_API_URL ?? 'http://127.0.0.1:8000',
+  apiUrl: API_URL,
   storage: AsyncStorage,
   locale: getBrowserLocale(),
+  notifier: createBrowserNotifier(),
+  pushGateway: createSocketPushGateway(API_URL),
   subscribeToNetwork,
   shareText: async text => showToast(`Shared: ${text}`),
   DateTimeWheel: BrowserDateTimeWheel,

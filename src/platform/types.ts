@@ -9,6 +9,8 @@ import type {
 } from 'react-native';
 import type {DeviceLocale} from '../domain/locale';
 import type {PhoneEntry} from '../domain/phoneNumbers';
+import type {LocalNotifier} from './LocalNotifier';
+import type {PushGateway} from './PushGateway';
 
 export type Unsubscribe = () => void;
 
@@ -49,6 +51,8 @@ export type PlatformServices = {
   httpAdapter?: AxiosAdapter;
   storage: KeyValueStorage;
   locale: DeviceLocale;
+  notifier: LocalNotifier;
+  pushGateway: PushGateway;
   subscribeToNetwork: (listener: (isConnected: boolean) => void) => Unsubscribe;
   /** Opens the share sheet. */
   shareText: (text: string) => Promise<void>;

@@ -3,6 +3,8 @@ import omit from 'lodash/omit';
 import {cacheSlice} from './cache/slice';
 import {calendarSlice} from './calendar/slice';
 import {deviceSlice} from './device/slice';
+import {notificationsSlice} from './notifications/slice';
+import {remindersSlice} from './reminders/slice';
 import {sessionSlice} from './session/slice';
 import {syncSlice} from './sync/slice';
 
@@ -10,6 +12,8 @@ const combinedReducer = combineSlices(
   cacheSlice,
   calendarSlice,
   deviceSlice,
+  notificationsSlice,
+  remindersSlice,
   sessionSlice,
   syncSlice,
 );

@@ -3,6 +3,9 @@ import {watchOlderBalances} from './bookings/olderBalances';
 import {watchCalendarFilters} from './calendar/saga';
 import {watchDevice} from './device/saga';
 import type {Saga} from './effects';
+import {watchNotifications} from './notifications/saga';
+import {watchPushMessages} from './push/saga';
+import {watchReminders} from './reminders/saga';
 import {watchSession} from './session/saga';
 import {watchActiveWorkspace} from './sync/saga';
 
@@ -13,5 +16,8 @@ export function* runRootSaga(): Saga {
     call(watchActiveWorkspace),
     call(watchOlderBalances),
     call(watchCalendarFilters),
+    call(watchReminders),
+    call(watchNotifications),
+    call(watchPushMessages),
   ]);
 }

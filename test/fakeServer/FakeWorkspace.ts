@@ -1,5 +1,9 @@
 import mapValues from 'lodash/mapValues';
-import type {ChangesResponse, InviteResponse} from '../../src/api/schema';
+import type {
+  ChangesResponse,
+  InviteResponse,
+  ReminderResponse,
+} from '../../src/api/schema';
 import type {Workspace} from '../../src/domain/types';
 
 export type Tables = Omit<
@@ -21,6 +25,7 @@ export class FakeWorkspace {
     blocks: [],
   };
   invites: InviteResponse[] = [];
+  reminders: ReminderResponse[] = [];
   purgedRevision = 0;
   private tombstones: SyncedRow[] = [];
 

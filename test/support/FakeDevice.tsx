@@ -1,4 +1,5 @@
 import {AppState, TextInput, View, type AppStateStatus} from 'react-native';
+import {FakePushGateway} from '../../dev/FakePushGateway';
 import PlainPhoneInput from '../../dev/PlainPhoneInput';
 import type {DeviceLocale} from '../../src/domain/locale';
 import type {
@@ -7,6 +8,7 @@ import type {
 } from '../../src/platform/types';
 import type {FakeServer} from '../fakeServer/FakeServer';
 import {UK_LOCALE} from './factories';
+import {FakeNotifier} from './FakeNotifier';
 import {FakeStorage} from './FakeStorage';
 
 const FakeDateTimeWheel = ({label, value, onChange}: DateTimeWheelProps) => (
@@ -20,8 +22,11 @@ const FakeDateTimeWheel = ({label, value, onChange}: DateTimeWheelProps) => (
 /** The phone under test. It keeps its storage from one launch of the app to the next. */
 export class FakeDevice {
   storage = new FakeStorage();
+  notifier = new FakeNotifier();
+  pushGateway = new FakePushGateway();
   locale: DeviceLocale = UK_LOCALE;
   sharedTexts: string[] = [];
+  private isConnected = true;
   private networkListeners = new Set<(isConnected: boolean) => void>();
   private appStateListeners = new Set<(status: AppStateStatus) => void>();
 
@@ -35,6 +40,7 @@ export class FakeDevice {
   }
 
   setNetworkConnected(isConnected: boolean) {
+    this.isConnected = isConnected;
     this.server.isReachable = isConnected;
     this.networkListeners.forEach(listener => listener(isConnected));
   }
@@ -49,8 +55,12 @@ export class FakeDevice {
       httpAdapter: this.server.adapter,
       storage: this.storage,
       locale: this.locale,
+      notifier: this.notifier,
+      pushGateway: this.pushGateway,
       subscribeToNetwork: listener => {
         this.networkListeners.add(listener);
+        // NetInfo also reports the current state to a new listener.
+        listener(this.isConnected);
         return () => this.networkListeners.delete(listener);
       },
       shareText: async text => {

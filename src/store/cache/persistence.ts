@@ -34,10 +34,17 @@ type StoredIndex = {formatVersion: number; index: CacheIndex};
 export const getCachePrefix = (userId: string, workspaceId: string): string =>
   `${ROOT_PREFIX}${userId}/${workspaceId}/`;
 
+/** For values that span the user's workspaces. They are removed when the session ends. */
+export const getUserCachePrefix = (userId: string): string =>
+  getCachePrefix(userId, 'account');
+
 const isReadableIndex = (stored: StoredIndex | null): stored is StoredIndex =>
   stored?.formatVersion === FORMAT_VERSION &&
   SMALL_TABLES.every(table => isPlainObject(stored.index?.[table])) &&
-  MONTH_TABLES.every(table => Array.isArray(stored.index[table]));
+  MONTH_TABLES.every(table => Array.isArray(stored.index[table])) &&
+  Array.isArray(stored.index.loadedIntervals) &&
+  isPlainObject(stored.index.workspace) &&
+  Number.isInteger(stored.index.revision);
 
 function* readBuckets<Row>(
   prefix: string,
@@ -50,23 +57,31 @@ function* readBuckets<Row>(
   return buckets?.every(isPlainObject) ? zipObject(monthKeys, buckets) : null;
 }
 
-/** Leaves the cache empty, and so due for a snapshot, unless every stored part is readable. */
-export function* restoreCache(prefix: string): Saga {
+/** Returns null unless every stored part is readable. */
+export function* readCache(prefix: string): Saga<CacheState | null> {
   const stored = yield* readStoredValue<StoredIndex>(`${prefix}index`);
-  if (isReadableIndex(stored)) {
-    const bookings = yield* readBuckets<Booking>(
-      prefix,
-      'bookings',
-      stored.index.bookings,
+  if (!isReadableIndex(stored)) {
+    return null;
+  }
+  const {index} = stored;
+  const bookings = yield* readBuckets<Booking>(
+    prefix,
+    'bookings',
+    index.bookings,
+  );
+  const blocks = yield* readBuckets<Block>(prefix, 'blocks', index.blocks);
+  return bookings && blocks && {...index, bookings, blocks};
+}
+
+/** An unreadable cache is removed. The store then stays empty, and so due for a snapshot. */
+export function* restoreCache(prefix: string): Saga {
+  const cache = yield* readCache(prefix);
+  if (cache) {
+    yield* put(cacheRestored(cache));
+  } else {
+    yield* removeStoredValues(key =>
+      ['index', ...MONTH_TABLES].some(name => key.startsWith(prefix + name)),
     );
-    const blocks = yield* readBuckets<Block>(
-      prefix,
-      'blocks',
-      stored.index.blocks,
-    );
-    if (bookings && blocks) {
-      yield* put(cacheRestored({...stored.index, bookings, blocks}));
-    }
   }
 }
 
@@ -131,9 +146,12 @@ export function* removeInaccessibleCaches({
   const keptPrefixes =
     user && workspaceId
       ? [
-          workspaceId,
-          ...user.memberships.map(membership => membership.workspaceId),
-        ].map(id => getCachePrefix(user.id, id))
+          getUserCachePrefix(user.id),
+          getCachePrefix(user.id, workspaceId),
+          ...user.memberships.map(membership =>
+            getCachePrefix(user.id, membership.workspaceId),
+          ),
+        ]
       : [];
   yield* removeStoredValues(
     key =>

@@ -1,4 +1,5 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import {AppState} from 'react-native';
 import type {Instant} from '../../domain/time/intervals';
 
 type DeviceState = {
@@ -13,7 +14,8 @@ export const deviceSlice = createSlice({
   name: 'device',
   initialState: (): DeviceState => ({
     now: Date.now(),
-    isInForeground: true,
+    // Android starts the app without a screen to deliver a notification event.
+    isInForeground: AppState.currentState !== 'background',
     isNetworkConnected: true,
     isServerReachable: true,
   }),

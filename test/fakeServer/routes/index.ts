@@ -5,6 +5,7 @@ import {BOOKING_ROUTES} from './bookings';
 import {BOOKING_TRANSITION_ROUTES} from './bookingTransitions';
 import {INVITE_ROUTES} from './invites';
 import {MEMBER_ROUTES} from './members';
+import {REMINDER_ROUTES} from './reminders';
 import {SETTINGS_ROUTES} from './settings';
 import {SYNC_ROUTES} from './sync';
 import {WORKER_ROUTES} from './workers';
@@ -18,6 +19,7 @@ export const ROUTES = [
   ...BOOKING_TRANSITION_ROUTES,
   ...INVITE_ROUTES,
   ...MEMBER_ROUTES,
+  ...REMINDER_ROUTES,
   ...SETTINGS_ROUTES,
   ...SYNC_ROUTES,
   ...WORKER_ROUTES,
