@@ -1,5 +1,6 @@
 import {useRef, useState} from 'react';
 import {Keyboard} from 'react-native';
+import {useOverlayRegistration} from './useOpenOverlays';
 
 export type Overlay = {
   isVisible: boolean;
@@ -15,6 +16,7 @@ export type Overlay = {
 export const useOverlay = (onClose: () => void): Overlay => {
   const [isVisible, setIsVisible] = useState(true);
   const afterCloseRef = useRef<() => void>(undefined);
+  useOverlayRegistration();
   return {
     isVisible,
     close: afterClose => {

@@ -4,6 +4,7 @@ import {
 } from '@react-navigation/bottom-tabs';
 import {useDispatch} from 'react-redux';
 import CalendarScreen from '../screens/Calendar/CalendarScreen';
+import RemindersScreen from '../screens/Reminders/RemindersScreen';
 import SettingsScreen from '../screens/Settings/SettingsScreen';
 import TodayScreen from '../screens/Today/TodayScreen';
 import {syncRequested} from '../store/sync/slice';
@@ -23,6 +24,7 @@ const TabNavigator = () => {
       screenListeners={{focus: () => dispatch(syncRequested())}}>
       <Tab.Screen name="Today" component={TodayScreen} />
       <Tab.Screen name="Calendar" component={CalendarScreen} />
+      <Tab.Screen name="Reminders" component={RemindersScreen} />
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );

@@ -2,6 +2,7 @@ import MyAssignmentsScreen from '../screens/Assignments/MyAssignmentsScreen';
 import BookingDetailScreen from '../screens/BookingDetail/BookingDetailScreen';
 import WorkspaceLoader from '../screens/Common/WorkspaceLoader';
 import NeedsAttentionScreen from '../screens/NeedsAttention/NeedsAttentionScreen';
+import PressedReminderSheet from '../screens/Reminders/PressedReminderSheet';
 import {SETTINGS_SCREENS} from './settingsScreens';
 import {STACK_OPTIONS, Stack} from './stack';
 import TabNavigator from './TabNavigator';
@@ -16,6 +17,7 @@ const WorkspaceNavigator = () => (
       <Stack.Screen name="MyAssignments" component={MyAssignmentsScreen} />
       {SETTINGS_SCREENS}
     </Stack.Navigator>
+    <PressedReminderSheet />
   </WorkspaceLoader>
 );
 

@@ -5,6 +5,7 @@ import {selectBookingById} from '../../store/cache/selectors';
 import {useAppSelector} from '../../store/hooks';
 import WorkersCard from '../Assignments/WorkersCard';
 import OfflineBanner from '../Common/OfflineBanner';
+import BookingRemindersCard from '../Reminders/BookingRemindersCard';
 import ActionOverlay from './ActionOverlay';
 import BookingFooter from './BookingFooter';
 import BookingHeading from './BookingHeading';
@@ -41,6 +42,7 @@ const BookingDetail = ({booking}: BookingDetailProps) => {
       <PaymentCard booking={booking} actions={actions} />
       <NotesCard booking={booking} />
       <WorkersCard booking={booking} />
+      <BookingRemindersCard booking={booking} />
       <ClientCard booking={booking} />
       <HistoryCard booking={booking} />
       <ActionOverlay actions={actions} />

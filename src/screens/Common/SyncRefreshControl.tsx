@@ -1,12 +1,20 @@
 import {RefreshControl, type RefreshControlProps} from 'react-native';
 import {useOperation} from '../../hooks/useOperation';
 import {useTheme} from '../../hooks/useTheme';
+import type {Saga} from '../../store/effects';
 import {refreshWorkspace} from '../../store/sync/operations';
 
+type SyncRefreshControlProps = Omit<RefreshControlProps, 'refreshing'> & {
+  saga?: () => Saga;
+};
+
 /** Pull to refresh. On Android the scroll view passes itself in through `props.children`. */
-const SyncRefreshControl = (props: Omit<RefreshControlProps, 'refreshing'>) => {
+const SyncRefreshControl = ({
+  saga = refreshWorkspace,
+  ...props
+}: SyncRefreshControlProps) => {
   const {colors} = useTheme();
-  const refresh = useOperation(refreshWorkspace);
+  const refresh = useOperation(saga);
   return (
     <RefreshControl
       {...props}

@@ -1,5 +1,7 @@
 import StackScreen from '../../components/StackScreen';
 import OfflineBanner from '../Common/OfflineBanner';
+import EmailRemindersRow from '../Reminders/EmailRemindersRow';
+import SettingsSection from '../Settings/SettingsSection';
 import AccountSection from './AccountSection';
 import IdentityCard from './IdentityCard';
 import WorkspacesSection from './WorkspacesSection';
@@ -8,6 +10,9 @@ const ProfileScreen = () => (
   <StackScreen title="Profile">
     <OfflineBanner />
     <IdentityCard />
+    <SettingsSection title="Reminders">
+      <EmailRemindersRow />
+    </SettingsSection>
     <WorkspacesSection />
     <AccountSection />
   </StackScreen>

@@ -3,6 +3,7 @@ import TabHeader from '../../components/TabHeader';
 import {CONTENT_COLUMN, SPACING} from '../../constants/theme';
 import OfflineBanner from '../Common/OfflineBanner';
 import SyncRefreshControl from '../Common/SyncRefreshControl';
+import NotificationNote from '../Reminders/NotificationNote';
 import BusinessSection from './BusinessSection';
 import ProfileCard from './ProfileCard';
 import SignOutSection from './SignOutSection';
@@ -16,6 +17,7 @@ const SettingsScreen = () => (
       contentContainerStyle={styles.content}>
       <OfflineBanner />
       <ProfileCard />
+      <NotificationNote />
       <BusinessSection />
       <SignOutSection />
     </ScrollView>

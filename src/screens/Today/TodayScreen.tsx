@@ -14,6 +14,7 @@ import QuickBookingSheet from '../BookingForm/QuickBookingSheet';
 import OfflineBanner from '../Common/OfflineBanner';
 import SyncRefreshControl from '../Common/SyncRefreshControl';
 import NeedsAttentionCard from '../NeedsAttention/NeedsAttentionCard';
+import TodayReminders from '../Reminders/TodayReminders';
 import EmptyToday from './EmptyToday';
 import StatusCounts from './StatusCounts';
 import TodayActions from './TodayActions';
@@ -51,6 +52,7 @@ const TodayScreen = () => {
             <TodayEvents bookings={bookings} />
           </>
         )}
+        <TodayReminders />
         <TodayAssignments />
       </ScrollView>
       {isQuickBookingOpen && (

@@ -1,0 +1,116 @@
+import {useFocusEffect} from '@react-navigation/native';
+import {useCallback} from 'react';
+import {SectionList, View} from 'react-native';
+import {useDispatch} from 'react-redux';
+import FloatingButton, {
+  FLOATING_BUTTON_CLEARANCE,
+} from '../../components/FloatingButton';
+import TabHeader from '../../components/TabHeader';
+import {CONTENT_COLUMN, RADIUS, SPACING} from '../../constants/theme';
+import {GROUP_NAMES} from '../../domain/reminders/groups';
+import {createThemedStyles} from '../../hooks/useTheme';
+import {useAppSelector} from '../../store/hooks';
+import {refreshReminders} from '../../store/reminders/operations';
+import {
+  selectReminderGroups,
+  selectRemindersStatus,
+} from '../../store/reminders/selectors';
+import {remindersRequested} from '../../store/reminders/slice';
+import SyncRefreshControl from '../Common/SyncRefreshControl';
+import EmptyReminders from './EmptyReminders';
+import GroupHeader from './GroupHeader';
+import ReminderNotices from './ReminderNotices';
+import ReminderRow from './ReminderRow';
+import {useReminderSheet} from './useReminderSheet';
+
+const RemindersScreen = () => {
+  const styles = useStyles();
+  const dispatch = useDispatch();
+  const groups = useAppSelector(selectReminderGroups);
+  const status = useAppSelector(selectRemindersStatus);
+  const {sheet, openNewReminder, openReminder} = useReminderSheet();
+  const sections = GROUP_NAMES.map(key => ({key, data: groups[key]})).filter(
+    ({data}) => data.length > 0,
+  );
+  // The empty state has a button of its own.
+  const isEmpty = status === 'loaded' && sections.length === 0;
+
+  useFocusEffect(
+    useCallback(() => {
+      dispatch(remindersRequested());
+    }, [dispatch]),
+  );
+
+  return (
+    <>
+      <TabHeader title="Reminders" />
+      <SectionList
+        sections={sections}
+        keyExtractor={reminder => reminder.id}
+        initialNumToRender={20}
+        stickySectionHeadersEnabled={false}
+        refreshControl={<SyncRefreshControl saga={refreshReminders} />}
+        contentContainerStyle={styles.content}
+        ListHeaderComponent={ReminderNotices}
+        ListEmptyComponent={
+          <View style={styles.emptyList}>
+            <EmptyReminders status={status} onAdd={openNewReminder} />
+          </View>
+        }
+        renderSectionHeader={({section}) => (
+          <GroupHeader name={section.key} reminderCount={section.data.length} />
+        )}
+        renderItem={({item, index, section}) => (
+          <View
+            style={[
+              styles.cell,
+              index === 0 && styles.firstCell,
+              index === section.data.length - 1 && styles.lastCell,
+            ]}>
+            {index > 0 && <View style={styles.divider} />}
+            <ReminderRow
+              reminder={item}
+              isDateShown={section.key !== 'today'}
+              onOpen={openReminder}
+            />
+          </View>
+        )}
+      />
+      {!isEmpty && (
+        <FloatingButton label="Add a reminder" onPress={openNewReminder} />
+      )}
+      {sheet}
+    </>
+  );
+};
+
+export default RemindersScreen;
+
+const useStyles = createThemedStyles(colors => ({
+  content: {
+    ...CONTENT_COLUMN,
+    flexGrow: 1,
+    paddingHorizontal: SPACING.lg,
+    paddingBottom: FLOATING_BUTTON_CLEARANCE,
+  },
+  emptyList: {flexGrow: 1, paddingTop: SPACING.lg},
+  // The cells of a group form one card.
+  cell: {
+    paddingHorizontal: SPACING.lg,
+    borderLeftWidth: 1,
+    borderRightWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  firstCell: {
+    borderTopWidth: 1,
+    borderTopLeftRadius: RADIUS.card,
+    borderTopRightRadius: RADIUS.card,
+  },
+  lastCell: {
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: RADIUS.card,
+    borderBottomRightRadius: RADIUS.card,
+  },
+  divider: {height: 1, backgroundColor: colors.border},
+}));
