@@ -46,8 +46,10 @@ def parse_time(text: str) -> TimeOfDay | None:
         return None
     if meridiem and hour <= 12:
         hour = hour % 12 + (12 if meridiem == "p" else 0)
-    # A time that a spreadsheet has calculated may be some milliseconds short of its minute.
-    seconds = round(float(match["second"] or 0))
+    seconds = float(match["second"] or 0)
+    if not match["offset"]:
+        # A wall time that a spreadsheet has calculated may be milliseconds short of its minute.
+        seconds = round(seconds)
     since_midnight = timedelta(hours=hour, minutes=int(match["minute"] or 0), seconds=seconds)
     if since_midnight > FULL_DAY:
         return None
