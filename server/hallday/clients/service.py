@@ -1,5 +1,6 @@
 """Clients have no table: a client is the bookings whose names are equal after folding."""
 
+from datetime import UTC, datetime
 from typing import Any
 
 from sqlalchemy import ColumnElement, Label, Subquery, Text, func, select
@@ -42,6 +43,8 @@ def select_ranked_clients(query: str, is_visible: ColumnElement[bool]) -> Subque
             SEARCH_TEXT.like(pattern),
             func.strpos(CLIENT_KEY, func.fold_text(query)) > 0,
         )
+        # Always true, but the index on `start` serves only a query that compares it.
+        .where(Booking.start > datetime.fromtimestamp(0, UTC))
         .order_by(Booking.start.desc())
         .limit(MAX_RANKED_BOOKING_COUNT)
         .subquery()

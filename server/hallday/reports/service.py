@@ -14,6 +14,7 @@ from hallday.wall_time import get_day_start
 from hallday.workspaces.context import WorkspaceContext
 
 DURATION_MINUTES = extract("epoch", Booking.end - Booking.start) / 60
+SPACE_SORT_INDEX = select(Space.sort_index).where(Space.id == Booking.space_id).scalar_subquery()
 
 TOTALS = [
     func.coalesce(aggregate, 0).label(name)
@@ -47,17 +48,15 @@ async def build_report(context: WorkspaceContext, time_range: TimeRange) -> list
         func.width_bucket(Booking.start, literal(month_starts, ARRAY(Booking.start.type))) - 1
     )
     rows = await context.session.execute(
-        select(month_index.label("month_index"), Space.id.label("space_id"), *TOTALS)
-        .join_from(Booking, Space)
+        select(month_index.label("month_index"), Booking.space_id, *TOTALS)
         .where(
             Booking.workspace_id == context.workspace.id,
-            Space.workspace_id == context.workspace.id,
             Booking.deleted_at.is_(None),
             Booking.start >= time_range.start,
             Booking.start < time_range.end,
         )
-        .group_by("month_index", Space.id)
-        .order_by("month_index", Space.sort_index)
+        .group_by("month_index", Booking.space_id)
+        .order_by("month_index", SPACE_SORT_INDEX)
     )
     return [
         ReportRowResponse.model_validate({**row, "month": f"{months[row['month_index']]:%Y-%m}"})
