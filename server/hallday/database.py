@@ -4,16 +4,19 @@ from datetime import datetime
 from typing import Any, ClassVar
 from uuid import UUID, uuid4
 
+from pydantic_core import from_json
 from sqlalchemy import (
     BigInteger,
     ColumnElement,
     DateTime,
     ForeignKey,
+    Index,
     MetaData,
     SQLColumnExpression,
     Text,
     func,
     make_url,
+    text,
 )
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, create_async_engine
 from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column
@@ -22,6 +25,9 @@ POOL_SIZE = 10
 POOL_TIMEOUT_SECONDS = 8
 CONNECT_TIMEOUT_SECONDS = 5
 LOCK_TIMEOUT = "5s"
+# Every statement reads a small part of one workspace from memory or an SSD. With the defaults,
+# the planner reads a year of bookings by scanning the whole table in several processes.
+PLANNER_SETTINGS = {"jit": "off", "random_page_cost": "1.1", "max_parallel_workers_per_gather": "0"}
 
 InstantExpression = SQLColumnExpression[datetime] | datetime
 
@@ -59,9 +65,10 @@ def create_engine(database_url: str) -> AsyncEngine:
         pool_timeout=POOL_TIMEOUT_SECONDS,
         # Bound parameters hold client details, which must not reach a log through an exception.
         hide_parameters=True,
+        json_deserializer=from_json,
         connect_args={
             "timeout": CONNECT_TIMEOUT_SECONDS,
-            "server_settings": {"lock_timeout": LOCK_TIMEOUT, "jit": "off"},
+            "server_settings": {"lock_timeout": LOCK_TIMEOUT, **PLANNER_SETTINGS},
         },
     )
 
@@ -74,10 +81,28 @@ def create_session(engine: AsyncEngine) -> AsyncSession:
 
 def build_overlap_filter(
     first: tuple[InstantExpression, InstantExpression],
-    second: tuple[InstantExpression, InstantExpression],
+    second: tuple[InstantExpression, InstantExpression | None],
 ) -> ColumnElement[bool]:
-    """Test two half-open `(start, end)` intervals for overlap, in the form GiST indexes serve."""
+    """Test two half-open `(start, end)` intervals for overlap, in the form GiST indexes serve.
+
+    An end of None is unbounded.
+    """
     return func.tstzrange(*first).bool_op("&&")(func.tstzrange(*second))
+
+
+def build_workspace_index(table_name: str, column_name: str) -> Index:
+    """A B-tree on `(workspace_id, column_name)` that serves only conditions on both columns.
+
+    Every row meets the predicate, but only a query that compares the column implies it.
+    Without it, stale statistics make the planner prefer this index to the range index,
+    and a conflict check then reads the workspace's whole history.
+    """
+    return Index(
+        f"ix_{table_name}_workspace_id_{column_name}",
+        "workspace_id",
+        column_name,
+        postgresql_where=text(f"{column_name} IS NOT NULL"),
+    )
 
 
 def build_deferred_foreign_key(column: str) -> ForeignKey:

@@ -6,7 +6,7 @@ from sqlalchemy import select
 
 from hallday.assignments.models import Assignment
 from hallday.assignments.schemas import AssignmentResponse
-from hallday.bookings.models import IS_ACTIVE_BOOKING, Booking
+from hallday.bookings.models import IS_ACTIVE_BOOKING, Booking, build_ends_after_filter
 from hallday.bookings.queries import fetch_bookings, select_bookings
 from hallday.bookings.schemas import BookingResponse
 from hallday.members.models import Member
@@ -29,7 +29,7 @@ async def list_upcoming_assignments(
     bookings = await fetch_bookings(
         context,
         select_bookings(context)
-        .where(Booking.id.in_(booking_ids), IS_ACTIVE_BOOKING, Booking.end > context.now)
+        .where(Booking.id.in_(booking_ids), IS_ACTIVE_BOOKING, build_ends_after_filter(context.now))
         .order_by(Booking.start, Booking.id),
     )
     return [

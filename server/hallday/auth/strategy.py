@@ -5,7 +5,7 @@ from uuid import UUID, uuid4
 
 from fastapi_users import BaseUserManager
 from fastapi_users.authentication import Strategy
-from sqlalchemy import delete, select
+from sqlalchemy import bindparam, delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hallday.auth.models import SessionToken
@@ -14,6 +14,13 @@ from hallday.dependencies import Services
 from hallday.users.models import User
 
 TOKEN_LIFETIME = timedelta(days=90)
+
+# Runs on every request. Building a statement costs about as much as executing it.
+USER_OF_TOKEN = (
+    select(User)
+    .join(SessionToken)
+    .where(SessionToken.id == bindparam("token_id"), SessionToken.expires_at > bindparam("now"))
+)
 
 
 class SessionTokenStrategy(Strategy[User, UUID]):
@@ -29,11 +36,7 @@ class SessionTokenStrategy(Strategy[User, UUID]):
         token_id = decode_token_id(token, self.secret_key) if token else None
         if token_id is None:
             return None
-        users = await self.session.scalars(
-            select(User)
-            .join(SessionToken)
-            .where(SessionToken.id == token_id, SessionToken.expires_at > self.now)
-        )
+        users = await self.session.scalars(USER_OF_TOKEN, {"token_id": token_id, "now": self.now})
         return users.one_or_none()
 
     async def write_token(self, user: User) -> str:

@@ -4,14 +4,14 @@ from uuid import UUID
 from sqlalchemy import CheckConstraint, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
-from hallday.database import SyncedRow, build_deferred_foreign_key
+from hallday.database import SyncedRow, build_deferred_foreign_key, build_workspace_index
 
 
 class Block(SyncedRow):
     __tablename__ = "block"
     __table_args__ = (
         CheckConstraint('start < "end"', name="start_before_end"),
-        Index(None, "workspace_id", "revision"),
+        build_workspace_index("block", "revision"),
         Index(
             "ix_block_range",
             "workspace_id",

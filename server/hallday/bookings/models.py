@@ -3,12 +3,17 @@ from decimal import Decimal
 from typing import Literal
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, Text, literal_column, text
+from sqlalchemy import CheckConstraint, ColumnElement, ForeignKey, Index, Text, literal_column, text
 from sqlalchemy.dialects.postgresql import ExcludeConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from hallday.assignments.models import Assignment
-from hallday.database import SyncedRow, build_deferred_foreign_key
+from hallday.database import (
+    SyncedRow,
+    build_deferred_foreign_key,
+    build_overlap_filter,
+    build_workspace_index,
+)
 
 BookingStatus = Literal["pending", "confirmed", "cancelled"]
 PaymentStatus = Literal["unpaid", "deposit_paid", "paid"]
@@ -34,7 +39,7 @@ class Booking(SyncedRow):
         CheckConstraint(
             "payment_status IN ('unpaid', 'deposit_paid', 'paid')", name="payment_status"
         ),
-        Index(None, "workspace_id", "revision"),
+        build_workspace_index("booking", "revision"),
         Index(
             "ix_booking_range",
             "workspace_id",
@@ -86,3 +91,18 @@ class Booking(SyncedRow):
 
 # A bound 'cancelled' parameter would stop the planner from using the constraint's partial index.
 IS_ACTIVE_BOOKING = (Booking.status != literal_column("'cancelled'")) & Booking.deleted_at.is_(None)
+
+
+def build_ends_after_filter(instant: datetime) -> ColumnElement[bool]:
+    """`end > instant`, in the form that a workspace's range index serves."""
+    return build_overlap_filter((Booking.start, Booking.end), (instant, None))
+
+
+def build_occupies_after_filter(space_id: UUID, instant: datetime) -> ColumnElement[bool]:
+    """Match the bookings that occupy the space after `instant`, through the constraint's index."""
+    occupied_range = (Booking.occupied_start, Booking.occupied_end)
+    return (
+        (Booking.space_id == space_id)
+        & IS_ACTIVE_BOOKING
+        & build_overlap_filter(occupied_range, (instant, None))
+    )

@@ -1,9 +1,10 @@
 """Reads of bookings. Lists use Core rows, which cost half as much as ORM objects."""
 
+from collections.abc import Mapping
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import JSON, Select, func, literal_column, select
+from sqlalchemy import JSON, Select, bindparam, func, literal_column, select
 from sqlalchemy.dialects.postgresql import aggregate_order_by
 from sqlalchemy.orm import joinedload
 
@@ -24,6 +25,14 @@ RESPONSE_ROWS = select(
     .where(Assignment.booking_id == Booking.id)
     .label("assignments"),
 )
+ROWS_IN_RANGE = RESPONSE_ROWS.where(
+    Booking.workspace_id == bindparam("workspace_id"),
+    Booking.deleted_at.is_(None),
+    build_overlap_filter(
+        (Booking.start, Booking.end),
+        (bindparam("start", type_=Booking.start.type), bindparam("end", type_=Booking.end.type)),
+    ),
+).order_by(Booking.start, Booking.id)
 
 
 def select_bookings(context: WorkspaceContext) -> Select[Any]:
@@ -33,8 +42,10 @@ def select_bookings(context: WorkspaceContext) -> Select[Any]:
     )
 
 
-async def fetch_bookings(context: WorkspaceContext, query: Select[Any]) -> list[BookingResponse]:
-    rows = await context.session.execute(query)
+async def fetch_bookings(
+    context: WorkspaceContext, query: Select[Any], parameters: Mapping[str, object] | None = None
+) -> list[BookingResponse]:
+    rows = await context.session.execute(query, parameters)
     column_names = list(rows.keys())
     return [
         BookingResponse.model_validate(dict(zip(column_names, row, strict=True))) for row in rows
@@ -44,12 +55,12 @@ async def fetch_bookings(context: WorkspaceContext, query: Select[Any]) -> list[
 async def list_bookings_in_range(
     context: WorkspaceContext, time_range: TimeRange
 ) -> list[BookingResponse]:
-    overlaps_range = build_overlap_filter(
-        (Booking.start, Booking.end), (time_range.start, time_range.end)
-    )
-    return await fetch_bookings(
-        context, select_bookings(context).where(overlaps_range).order_by(Booking.start, Booking.id)
-    )
+    parameters = {
+        "workspace_id": context.workspace.id,
+        "start": time_range.start,
+        "end": time_range.end,
+    }
+    return await fetch_bookings(context, ROWS_IN_RANGE, parameters)
 
 
 async def find_booking_in_any_workspace(

@@ -85,15 +85,17 @@ CONFLICTING_ITEM_IDS = (
 BLOCKED_BOOKING_ID = (
     select(Booking.id)
     .where(
-        IS_ACTIVE_BOOKING,
+        # IS_ACTIVE_BOOKING would let the planner pick the index of the exclusion constraint,
+        # which holds the bookings of every workspace for these dates.
+        Booking.status.is_distinct_from("cancelled"),
+        Booking.deleted_at.is_(None),
         Booking.workspace_id == bindparam("workspace_id"),
         or_(block_candidate.c.space_id.is_(None), Booking.space_id == block_candidate.c.space_id),
         build_overlap_filter(
             (Booking.start, Booking.end), (block_candidate.c.start, block_candidate.c.end)
         ),
     )
-    # Ordered by `start` itself, the planner would scan its B-tree index once for each candidate.
-    .order_by(func.tstzrange(Booking.start, Booking.end), Booking.id)
+    .order_by(Booking.start, Booking.id)
     .limit(1)
     .scalar_subquery()
 )

@@ -7,7 +7,7 @@ A migration defines the SQL functions `fold_text` and `extract_phone_digits`.
 from sqlalchemy import Column, Computed, Index, Text
 
 from hallday.bookings.models import Booking
-from hallday.database import Base
+from hallday.database import Base, build_workspace_index
 
 # Bookings with the same key belong to the same client.
 CLIENT_KEY = Column(
@@ -36,5 +36,5 @@ Index(
     postgresql_with={"gin_pending_list_limit": 512},
 )
 # Serves common terms, for which a scan in date order soon fills a page.
-Index("ix_booking_workspace_id_start", Booking.workspace_id, Booking.start)
-Index("ix_booking_workspace_id_client_key", Booking.workspace_id, CLIENT_KEY)
+booking_table.append_constraint(build_workspace_index("booking", "start"))
+booking_table.append_constraint(build_workspace_index("booking", "client_key"))

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from hallday.bookings.models import IS_ACTIVE_BOOKING, Booking
+from hallday.bookings.models import Booking, build_occupies_after_filter
 from hallday.members.permissions import can_administer_workspace, require_permission
 from hallday.spaces.errors import LastActiveSpaceError
 from hallday.spaces.models import Space
@@ -69,5 +69,8 @@ async def update_space(context: WorkspaceContext, space_id: UUID, changes: Space
 async def count_future_bookings(context: WorkspaceContext, space_id: UUID) -> int:
     space = await get_row(context, Space, space_id)
     return await count_rows(
-        context, Booking, Booking.space_id == space.id, IS_ACTIVE_BOOKING, Booking.end > context.now
+        context,
+        Booking,
+        build_occupies_after_filter(space.id, context.now),
+        Booking.end > context.now,
     )

@@ -92,7 +92,13 @@ async def list_deleted_ids(context: WorkspaceContext, since: int, limit: int) ->
 
 async def load_changed_rows(context: WorkspaceContext, since: int) -> RowsByField:
     limit = MAX_CHANGE_COUNT + 1
-    changed_bookings = select_bookings(context).where(Booking.revision > since).limit(limit)
+    # The order keeps the planner on the revision index, whatever its statistics.
+    changed_bookings = (
+        select_bookings(context)
+        .where(Booking.revision > since)
+        .order_by(Booking.revision)
+        .limit(limit)
+    )
     return {
         "bookings": await fetch_bookings(context, changed_bookings),
         "blocks": await list_blocks(context, Block.revision > since, limit=limit),

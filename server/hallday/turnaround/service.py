@@ -8,7 +8,7 @@ from sqlalchemy.orm import selectinload
 
 from hallday.bookings.changes import filter_changed_values
 from hallday.bookings.editing import apply_edit
-from hallday.bookings.models import IS_ACTIVE_BOOKING, Booking
+from hallday.bookings.models import Booking, build_occupies_after_filter
 from hallday.bookings.schemas import BookingResponse
 from hallday.conflicts.service import defer_overlap_constraint
 from hallday.fields import MAX_TURNAROUND_MINUTES
@@ -24,11 +24,7 @@ async def list_schedule(context: WorkspaceContext, space: Space) -> list[Booking
     earliest_setup_start = context.now - timedelta(minutes=MAX_TURNAROUND_MINUTES)
     bookings = await context.session.scalars(
         select(Booking)
-        .where(
-            Booking.space_id == space.id,
-            IS_ACTIVE_BOOKING,
-            Booking.occupied_end > earliest_setup_start,
-        )
+        .where(build_occupies_after_filter(space.id, earliest_setup_start))
         .order_by(Booking.start)
         .options(selectinload(Booking.assignments))
     )

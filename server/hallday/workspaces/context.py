@@ -6,7 +6,7 @@ from datetime import datetime
 from typing import TypeVar
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select, update
+from sqlalchemy import ColumnElement, bindparam, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hallday.database import SyncedRow
@@ -39,7 +39,7 @@ async def lock_workspace(
     return workspaces.one_or_none()
 
 
-def build_membership_filter(user_id: UUID) -> ColumnElement[bool]:
+def build_membership_filter(user_id: UUID | ColumnElement[UUID]) -> ColumnElement[bool]:
     return (
         (Member.workspace_id == Workspace.id)
         & (Member.user_id == user_id)
@@ -47,13 +47,19 @@ def build_membership_filter(user_id: UUID) -> ColumnElement[bool]:
     )
 
 
+# Built once, because it runs on every request.
+WORKSPACE_AND_MEMBER = (
+    select(Workspace, Member)
+    .where(Workspace.id == bindparam("workspace_id"), build_membership_filter(bindparam("user_id")))
+    .execution_options(populate_existing=True)
+)
+
+
 async def load_read_context(
     session: AsyncSession, workspace_id: UUID, user_id: UUID, now: datetime
 ) -> WorkspaceContext:
     rows = await session.execute(
-        select(Workspace, Member)
-        .where(Workspace.id == workspace_id, build_membership_filter(user_id))
-        .execution_options(populate_existing=True)
+        WORKSPACE_AND_MEMBER, {"workspace_id": workspace_id, "user_id": user_id}
     )
     row = rows.one_or_none()
     if row is None:
