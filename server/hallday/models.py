@@ -3,6 +3,7 @@
 import hallday.assignments.models
 import hallday.attachments.models
 import hallday.auth.models
+import hallday.balances.models
 import hallday.blocks.models
 import hallday.bookings.models
 import hallday.calendar_feeds.models

@@ -4,6 +4,7 @@ from datetime import datetime
 
 from sqlalchemy import case, func
 
+from hallday.balances.models import IS_PRICE_ABOVE_PAID
 from hallday.bookings.models import Booking
 from hallday.bookings.queries import fetch_bookings, select_bookings
 from hallday.bookings.schemas import BookingResponse
@@ -25,7 +26,7 @@ async def list_due_balances(
     return await fetch_bookings(
         context,
         select_bookings(context)
-        .where(Booking.start < before, ~IS_CANCELLED, DUE_AMOUNT > 0)
+        .where(Booking.start < before, IS_PRICE_ABOVE_PAID, ~IS_CANCELLED, DUE_AMOUNT > 0)
         .order_by(Booking.start.desc(), Booking.id)
         .limit(page.limit)
         .offset(page.offset),

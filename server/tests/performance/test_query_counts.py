@@ -13,7 +13,7 @@ ACCESS_STATEMENT_COUNT = 2
 def booking_id(owner, database):
     """Give each list several rows, and return one of the bookings."""
     for hour in (10, 11, 12):
-        booking = create_booking(owner, f"{hour}:00", f"{hour}:30")
+        booking = create_booking(owner, f"{hour}:00", f"{hour}:30", totalPrice="500")
         worker = read_json(
             owner.post("/workers", json={"name": f"Worker {hour}", "memberId": owner.member_id})
         )
@@ -51,6 +51,7 @@ def booking_id(owner, database):
         ("/clients", {"query": "priya"}, 3),
         ("/clients/bookings", {"clientName": "Priya Nair"}, 3),
         ("/reports", JUNE, 1),
+        ("/due-balances", {"before": JUNE["to"]}, 1),
         ("/activity", {}, 1),
         ("/assignments", {}, 3),
         ("/bookings/{booking_id}/history", {}, 2),
