@@ -1,6 +1,5 @@
 """Assembles the application from the services that an entry point hands in."""
 
-import logging
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -10,12 +9,12 @@ from fastapi.routing import APIRoute
 from pydantic.alias_generators import to_camel
 
 from hallday.body_limit import BodyLimitMiddleware
-from hallday.calendar_feeds.tokens import redact_feed_token
 from hallday.clock import Clock, get_system_time
 from hallday.database import create_engine
 from hallday.dependencies import CodeGenerator, Services
 from hallday.error_handlers import register_error_handlers
 from hallday.errors import describe_errors
+from hallday.logs.middleware import RequestLogMiddleware
 from hallday.mail import Mailer
 from hallday.revision_stream.listener import run_listener
 from hallday.routers import ROUTERS
@@ -60,8 +59,8 @@ def create_app(
     )
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(GZipMiddleware, minimum_size=2048, compresslevel=3)
+    app.add_middleware(RequestLogMiddleware)
     register_error_handlers(app)
-    logging.getLogger("uvicorn.access").addFilter(redact_feed_token)
     for router in ROUTERS:
         app.include_router(router)
     return app

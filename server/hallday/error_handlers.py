@@ -12,6 +12,7 @@ from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 
 from hallday.errors import ApiError, ErrorCode, ErrorResponse, FieldError, ValidationErrorResponse
+from hallday.logs.request_id import REQUEST_ID_HEADER, current_request_id
 
 logger = logging.getLogger(__name__)
 
@@ -75,7 +76,8 @@ async def handle_statement_error(request: Request, error: DBAPIError) -> Respons
 
 async def handle_unexpected_error(_request: Request, _error: Exception) -> Response:
     body = ErrorResponse(code="internal_error", message="Internal server error")
-    return build_error_response(500, body)
+    # This handler runs outside every middleware, including the one that adds the header.
+    return build_error_response(500, body, {REQUEST_ID_HEADER: current_request_id.get()})
 
 
 def register_error_handlers(app: FastAPI) -> None:

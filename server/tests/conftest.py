@@ -1,14 +1,20 @@
 """Each test process has its own migrated database, which is emptied before every test."""
 
+from functools import cache
+from uuid import uuid4
+
 import psycopg
 import pytest
 from fastapi.testclient import TestClient
+from redis import Redis
 
 from dev.databases import connect_to_server, create_temporary_database, migrate_database
 from dev.stand_ins import load_dev_settings
 from hallday.app import create_app
 from hallday.models import metadata
 from hallday.settings import Settings
+from tests.access.checkpoint import Checkpoint
+from tests.access.scenario import create_scenario
 from tests.support.factories import create_workspace, sign_in
 from tests.support.fakes import FakeClock, FakeCodeGenerator, RecordingMailer
 from tests.support.processes import find_free_port, run_server_process, run_smtp_server
@@ -99,3 +105,39 @@ def server_processes(settings):
 def smtp_inbox(settings):
     with run_smtp_server(settings.smtp_port) as inbox:
         yield inbox
+
+
+@pytest.fixture
+def key_prefix(settings):
+    prefix = f"hallday-test-{uuid4().hex}:"
+    with Redis.from_url(settings.redis_url) as redis:
+        redis.ping()
+        yield prefix
+        for key in redis.scan_iter(f"{prefix}*"):
+            redis.delete(key)
+
+
+@pytest.fixture(scope="session")
+def create_scenario_once(shared_client, database, settings, tmp_path_factory):
+    """Defers the creation to the first test, when the database has been emptied."""
+
+    @cache
+    def create_with_checkpoint():
+        scenario = create_scenario(shared_client, database)
+        backup_directory = tmp_path_factory.mktemp("backup")
+        return scenario, Checkpoint(database, settings.upload_directory, backup_directory)
+
+    return create_with_checkpoint
+
+
+@pytest.fixture
+def checkpoint(client, create_scenario_once):
+    _, checkpoint = create_scenario_once()
+    return checkpoint
+
+
+@pytest.fixture
+def scenario(checkpoint, create_scenario_once):
+    checkpoint.restore_state()
+    scenario, _ = create_scenario_once()
+    return scenario

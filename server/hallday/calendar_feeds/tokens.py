@@ -1,7 +1,6 @@
 """A feed's token is its id and a signature, so a copy of the database yields no link."""
 
 import hmac
-import logging
 import re
 from uuid import UUID
 
@@ -9,7 +8,6 @@ from pydantic import SecretStr
 
 FEED_PATH_PREFIX = "/calendar-feeds/"
 TOKEN_PATTERN = re.compile(r"(?P<feed_id>[0-9a-f]{32})[0-9a-f]{32}")
-FEED_PATH_PATTERN = re.compile(f"{FEED_PATH_PREFIX}.*")
 
 
 def encode_feed_token(feed_id: UUID, secret_key: SecretStr) -> str:
@@ -24,15 +22,3 @@ def decode_feed_token(token: str, secret_key: SecretStr) -> UUID | None:
         return None
     feed_id = UUID(match["feed_id"])
     return feed_id if hmac.compare_digest(token, encode_feed_token(feed_id, secret_key)) else None
-
-
-def redact_feed_token(record: logging.LogRecord) -> bool:
-    """A filter for uvicorn's access log, which passes the request's path as an argument."""
-    if isinstance(record.args, tuple):
-        record.args = tuple(
-            FEED_PATH_PATTERN.sub(f"{FEED_PATH_PREFIX}[redacted]", argument)
-            if isinstance(argument, str)
-            else argument
-            for argument in record.args
-        )
-    return True

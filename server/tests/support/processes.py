@@ -40,13 +40,14 @@ def build_environment(settings, **overrides):
         "SMTP_HOST": settings.smtp_host,
         "SMTP_PORT": str(settings.smtp_port),
         "SMTP_SECURITY": settings.smtp_security,
+        "REDIS_URL": settings.redis_url,
         "UPLOAD_DIRECTORY": str(settings.upload_directory),
         **overrides,
     }
 
 
 @contextmanager
-def run_server_process(settings, app="tests.support.process_app:app", **environment):
+def run_server_process(settings, app="tests.support.process_app:app", output=None, **environment):
     """The socket listens before the process starts, so a first request waits for the start-up."""
     with socket.create_server(("127.0.0.1", 0), backlog=256) as listener:
         port = listener.getsockname()[1]
@@ -55,6 +56,8 @@ def run_server_process(settings, app="tests.support.process_app:app", **environm
             cwd=SERVER_DIRECTORY,
             env=build_environment(settings, **environment),
             pass_fds=[listener.fileno()],
+            stdout=output,
+            stderr=output,
         )
     base_url = f"http://127.0.0.1:{port}"
     try:
