@@ -4,14 +4,15 @@ import type {
   ConflictErrorResponse,
   ErrorResponse,
   FieldError,
-  ValidationErrorResponse,
+  FileProblem,
+  ImportErrorResponse,
 } from './schema';
 
 /** The server's codes, and three for a request that got no response. */
 export type ApiErrorCode =
   ErrorResponse['code'] | 'network_error' | 'timeout' | 'aborted';
 
-type ErrorBody = Partial<ConflictErrorResponse & ValidationErrorResponse>;
+type ErrorBody = Partial<ConflictErrorResponse & ImportErrorResponse>;
 
 const GATEWAY_STATUSES = [502, 503, 504];
 
@@ -39,6 +40,7 @@ export class ApiError extends Error {
   readonly status: number | null;
   readonly conflict: Conflict | null;
   readonly fieldErrors: FieldError[];
+  readonly fileProblem: FileProblem | null;
   readonly retryAfterSeconds: number | null;
 
   constructor(source: AxiosError<ErrorBody>) {
@@ -48,6 +50,7 @@ export class ApiError extends Error {
     this.status = response?.status ?? null;
     this.conflict = response?.data?.conflict ?? null;
     this.fieldErrors = response?.data?.fieldErrors ?? [];
+    this.fileProblem = response?.data?.fileProblem ?? null;
     this.retryAfterSeconds = Number(response?.headers['retry-after']) || null;
   }
 }

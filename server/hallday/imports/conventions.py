@@ -6,12 +6,11 @@ from decimal import Decimal
 
 from pydantic import TypeAdapter, ValidationError
 
-from hallday.errors import InvalidFieldError
 from hallday.fields import MAX_YEAR, MIN_YEAR, Money
 from hallday.imports.columns import ImportField
-from hallday.imports.errors import InvalidRowError, convert_validation_error
+from hallday.imports.errors import InvalidFileError, InvalidRowError, convert_validation_error
 from hallday.imports.records import Record
-from hallday.imports.schemas import DateOrder, DecimalSeparator, ImportRequest
+from hallday.imports.schemas import DateOrder, DecimalSeparator, FileProblem, ImportRequest
 from hallday.imports.values.dates import list_date_readings
 from hallday.imports.values.numbers import list_number_readings
 from hallday.imports.values.readings import AmbiguousValueError, choose_reading, infer_convention
@@ -45,9 +44,10 @@ def read_date(record: Record, field: ImportField, text: str, conventions: Conven
     try:
         value = choose_reading(list_date_readings(text), conventions.date_order)
     except AmbiguousValueError:
-        raise InvalidFieldError(
+        raise InvalidFileError(
             "dateOrder",
             f"dateOrder (dmy or mdy) is required: {text!r} in row {record.row_number} is ambiguous",
+            FileProblem(code="ambiguous_date", value=text, row_number=record.row_number),
         ) from None
     if value is None:
         raise InvalidRowError("invalid_value", field)

@@ -3,15 +3,16 @@ from typing import Annotated
 from fastapi import Form
 
 from hallday.auth.dependencies import CurrentUser
+from hallday.errors import ValidationErrorResponse
 from hallday.imports import service
-from hallday.imports.schemas import ImportRequest, ImportResponse
+from hallday.imports.schemas import ImportErrorResponse, ImportRequest, ImportResponse
 from hallday.uploads import create_upload_router
 from hallday.workspaces.dependencies import ReadContext
 
 router = create_upload_router("imports")
 
 
-@router.post("/imports")
+@router.post("/imports", responses={422: {"model": ImportErrorResponse | ValidationErrorResponse}})
 async def import_bookings(
     request: Annotated[ImportRequest, Form(media_type="multipart/form-data")],
     user: CurrentUser,

@@ -7,8 +7,9 @@ from fastapi import UploadFile
 from pydantic import Field, Json
 
 from hallday.bookings.models import BookingStatus, PaymentStatus
+from hallday.errors import ValidationErrorResponse
 from hallday.imports.columns import ImportField
-from hallday.imports.readers.table import FileFormat
+from hallday.imports.readers.table import FileFormat, FileProblemCode
 from hallday.schemas import RequestModel, ResponseModel
 
 DateOrder = Literal["dmy", "mdy"]
@@ -151,3 +152,15 @@ class ImportResponse(ResponseModel):
     rows_without_space_count: int
     counts: ImportCounts
     rows: list[ImportRow]
+
+
+class FileProblem(ResponseModel):
+    """Why a whole file is refused. `value` is the ambiguous date or the repeating event's title."""
+
+    code: FileProblemCode
+    value: str | None
+    row_number: int | None
+
+
+class ImportErrorResponse(ValidationErrorResponse):
+    file_problem: FileProblem

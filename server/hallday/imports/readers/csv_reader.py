@@ -23,7 +23,9 @@ def generate_rows(text: str, delimiter: str, *, strict: bool = False) -> Iterato
             yield [*row]
     except csv.Error as error:
         raise UnreadableFileError(
-            f"row {row_count + 1} of file has an unmatched quote or an oversized cell: {error}"
+            f"row {row_count + 1} of file has an unmatched quote or an oversized cell: {error}",
+            "unmatched_quote",
+            row_number=row_count + 1,
         ) from None
 
 

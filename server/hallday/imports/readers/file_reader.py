@@ -7,12 +7,14 @@ from functools import partial
 
 import charset_normalizer
 
-from hallday.errors import InvalidFieldError, PayloadTooLargeError
+from hallday.errors import PayloadTooLargeError
+from hallday.imports.errors import InvalidFileError
 from hallday.imports.readers.csv_reader import read_csv
 from hallday.imports.readers.ics_reader import read_ics
 from hallday.imports.readers.process import read_in_process
 from hallday.imports.readers.table import FileLimitError, Table, UnreadableFileError
 from hallday.imports.readers.xlsx_reader import read_xlsx
+from hallday.imports.schemas import FileProblem
 
 ZIP_SIGNATURE = b"PK\x03\x04"
 ICS_SIGNATURE = "BEGIN:VCALENDAR"
@@ -31,14 +33,16 @@ def decode_text(content: bytes) -> str:
         content, cp_isolation=ENCODINGS, threshold=MAX_NOISE_RATIO, preemptive_behaviour=False
     )
     if not matches:
-        raise UnreadableFileError(f"{UNSUPPORTED_FORMAT_MESSAGE}; save a CSV file as UTF-8")
+        raise UnreadableFileError(
+            f"{UNSUPPORTED_FORMAT_MESSAGE}; save a CSV file as UTF-8", "unsupported_format"
+        )
     # Matches are sorted best first, but a code page outranks valid UTF-8 for text such as "€50".
     return str(max(matches, key=lambda match: "utf_8" in match.could_be_from_charset))
 
 
 async def read_table(content: bytes, sheet_name: str | None, today: date) -> Table:
     if content.startswith(UNSUPPORTED_SIGNATURES):
-        raise UnreadableFileError(UNSUPPORTED_FORMAT_MESSAGE)
+        raise UnreadableFileError(UNSUPPORTED_FORMAT_MESSAGE, "unsupported_format")
     if content.startswith(ZIP_SIGNATURE):
         return await read_in_process(partial(read_xlsx, content, sheet_name))
     if ICS_SIGNATURE.encode() in content[:32]:
@@ -53,6 +57,7 @@ async def read_file(content: bytes, sheet_name: str | None, today: date) -> Tabl
     try:
         return await read_table(content, sheet_name, today)
     except UnreadableFileError as error:
-        raise InvalidFieldError("file", str(error)) from None
+        problem = FileProblem(code=error.code, value=error.value, row_number=error.row_number)
+        raise InvalidFileError("file", str(error), problem) from None
     except FileLimitError as error:
         raise PayloadTooLargeError(str(error)) from None

@@ -58,9 +58,11 @@ def check_rule(component: Component, rule: vRecur) -> None:
         or starts_per_hour > MAX_STARTS_PER_HOUR
         or min(rule.get("INTERVAL", [1])) < 1
     ):
+        title = get_text(component, "SUMMARY") or component.name
         raise UnreadableFileError(
-            f"{get_text(component, 'SUMMARY') or component.name!r} repeats too often to be a "
-            f"booking (RRULE:{format_rule(rule)})"
+            f"{title!r} repeats too often to be a booking (RRULE:{format_rule(rule)})",
+            "repeats_too_often",
+            value=title,
         )
 
 

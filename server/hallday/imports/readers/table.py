@@ -22,10 +22,30 @@ FileFormat = Literal["csv", "xlsx", "ics"]
 # A `Decimal` is a spreadsheet's numeric cell, whose value is never ambiguous.
 Cell = str | Decimal
 NumberedRow = tuple[int, list[Cell]]
+FileProblemCode = Literal[
+    "damaged_file",
+    "unsupported_format",
+    "no_rows",
+    "unmatched_quote",
+    "repeats_too_often",
+    "ambiguous_date",
+]
 
 
 class UnreadableFileError(Exception):
-    pass
+    """Unpickling from a reader's process passes `message` alone, then restores the attributes."""
+
+    def __init__(
+        self,
+        message: str,
+        code: FileProblemCode = "damaged_file",
+        value: str | None = None,
+        row_number: int | None = None,
+    ) -> None:
+        super().__init__(message)
+        self.code = code
+        self.value = value
+        self.row_number = row_number
 
 
 class FileLimitError(Exception):
@@ -90,7 +110,7 @@ def build_table(file_format: FileFormat, rows: Iterable[list[Cell]]) -> Table:
     remaining_rows = iter(number_filled_rows(rows))
     first_rows = list(islice(remaining_rows, HEADER_SEARCH_ROW_COUNT))
     if not first_rows:
-        raise UnreadableFileError("file has no rows")
+        raise UnreadableFileError("file has no rows", "no_rows")
     header_number, header = max(first_rows, key=lambda row: score_header(row[1]))
     field_count, _ = score_header(header)
     if not field_count and any(NUMERIC_DATE.search(str(cell)) for cell in header):
