@@ -22,17 +22,22 @@ const getCurrencyFormat = memoize(
   (...parts) => parts.join(' '),
 );
 
+export const localizeSeparators = (
+  englishText: string,
+  separators: Separators,
+): string =>
+  englishText.replace(/[.,]/g, mark =>
+    mark === '.' ? separators.decimalSeparator : separators.groupingSeparator,
+  );
+
 export const formatAmount = (
   amount: string,
   currency: string,
   separators: Separators,
 ): string => {
   const value = Number(amount);
-  return getCurrencyFormat(currency, Number.isInteger(value) ? 0 : 2)
-    .format(value)
-    .replace(/[.,]/g, mark =>
-      mark === '.' ? separators.decimalSeparator : separators.groupingSeparator,
-    );
+  const format = getCurrencyFormat(currency, Number.isInteger(value) ? 0 : 2);
+  return localizeSeparators(format.format(value), separators);
 };
 
 /** The text of an amount field that holds `amount`. */

@@ -29,6 +29,8 @@ export type StackParamList = {
   Search: undefined;
   FreeSlots: undefined;
   ClientBookings: {bookingId: string};
+  Reports: undefined;
+  Activity: undefined;
 };
 
 export type ScreenProps<Name extends keyof StackParamList> =

@@ -5,6 +5,7 @@ import OfflineBanner from '../Common/OfflineBanner';
 import SyncRefreshControl from '../Common/SyncRefreshControl';
 import NotificationNote from '../Reminders/NotificationNote';
 import BusinessSection from './BusinessSection';
+import InsightsSection from './InsightsSection';
 import ProfileCard from './ProfileCard';
 import SignOutSection from './SignOutSection';
 
@@ -19,6 +20,7 @@ const SettingsScreen = () => (
       <ProfileCard />
       <NotificationNote />
       <BusinessSection />
+      <InsightsSection />
       <SignOutSection />
     </ScrollView>
   </>

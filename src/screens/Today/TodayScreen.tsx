@@ -15,6 +15,7 @@ import OfflineBanner from '../Common/OfflineBanner';
 import SyncRefreshControl from '../Common/SyncRefreshControl';
 import NeedsAttentionCard from '../NeedsAttention/NeedsAttentionCard';
 import TodayReminders from '../Reminders/TodayReminders';
+import SearchButton from '../Search/SearchButton';
 import EmptyToday from './EmptyToday';
 import StatusCounts from './StatusCounts';
 import TodayActions from './TodayActions';
@@ -33,7 +34,10 @@ const TodayScreen = () => {
 
   return (
     <>
-      <TabHeader overline={workspace.name} title={formatDate(today, 'long')}>
+      <TabHeader
+        overline={workspace.name}
+        title={formatDate(today, 'long')}
+        actions={<SearchButton />}>
         <StatusCounts bookings={bookings} />
       </TabHeader>
       <ScrollView
