@@ -54,7 +54,7 @@ test('Spaces', async ({page, captureScreen}) => {
   await page.getByText('Archive Main Hall?').waitFor();
   await captureScreen('spaces-archive');
   await pressButton(page, 'Archive space');
-  await page.getByText('Main Hall archived').waitFor();
+  await page.getByText('Edit space').waitFor({state: 'hidden'});
   await page.context().setOffline(true);
   await captureScreen('spaces-offline');
 });

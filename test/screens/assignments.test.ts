@@ -162,7 +162,7 @@ describe('My assignments', () => {
 
     const [first, second, third] = screen.getAllByLabelText(/^Assigned: /);
     expect(first).toHaveTextContent(/^Tomorrow/);
-    expect(second).toHaveTextContent(/^Sun 20 Jun,/);
+    expect(second).toHaveTextContent(/^Sun 20 Jun/);
     expect(third).toHaveTextContent(/^Fri 20 Jun 2031/);
   });
 
@@ -174,6 +174,6 @@ describe('My assignments', () => {
 
     await pressButton('See all assignments');
 
-    expect(screen.getByText('Tomorrow, 14:00–16:00')).toBeOnTheScreen();
+    expect(screen.getByLabelText(/^Assigned: /)).toHaveTextContent(/^Tomorrow/);
   });
 });

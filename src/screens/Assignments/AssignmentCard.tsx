@@ -1,12 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import Clock from 'lucide-react-native/icons/clock';
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
-import Icon from '../../components/Icon';
 import Tag from '../../components/Tag';
 import Touchable from '../../components/Touchable';
 import {RADIUS, SPACING} from '../../constants/theme';
@@ -41,19 +39,27 @@ const AssignmentCard = ({assignment: {booking, task}}: AssignmentCardProps) => {
       <Card style={styles.card}>
         <View style={[styles.spaceBar, {backgroundColor: space?.color}]} />
         <View style={styles.details}>
-          <AppText variant="subheading" isTabular>
-            {formatter.formatRelativeDate(date)},{' '}
-            {formatter.formatTime(interval.start)}–
-            {formatter.formatTime(interval.end)}
-          </AppText>
+          <View style={styles.heading}>
+            <AppText variant="subheading">
+              {formatter.formatRelativeDate(date)}
+            </AppText>
+            <AppText variant="bodyStrong" isTabular>
+              {formatter.formatTime(interval.start)}–
+              {formatter.formatTime(interval.end)}
+            </AppText>
+          </View>
           <AppText variant="detail" color="textMuted" numberOfLines={2}>
             {joinDetails(
               booking.clientName,
               space?.name,
               formatCount(booking.guestCount, 'guest'),
-              lastDate !== date && `until ${formatter.formatDate(lastDate)}`,
             )}
           </AppText>
+          {lastDate !== date && (
+            <AppText variant="detail" color="textMuted">
+              Ends on {formatter.formatDate(lastDate)}
+            </AppText>
+          )}
           <View style={styles.tags}>
             {task !== null && (
               <View style={styles.tag}>
@@ -71,7 +77,6 @@ const AssignmentCard = ({assignment: {booking, task}}: AssignmentCardProps) => {
             )}
           </View>
         </View>
-        <Icon icon={ChevronRight} color="textMuted" />
       </Card>
     </Touchable>
   );
@@ -80,9 +85,15 @@ const AssignmentCard = ({assignment: {booking, task}}: AssignmentCardProps) => {
 export default memo(AssignmentCard);
 
 const styles = StyleSheet.create({
-  card: {flexDirection: 'row', alignItems: 'center', gap: SPACING.md},
-  spaceBar: {width: 4, alignSelf: 'stretch', borderRadius: RADIUS.pill},
+  card: {flexDirection: 'row', gap: SPACING.md},
+  spaceBar: {width: 4, borderRadius: RADIUS.pill},
   details: {flex: 1},
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+  },
   tags: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 6},
   tag: {maxWidth: '100%', marginTop: 6},
 });

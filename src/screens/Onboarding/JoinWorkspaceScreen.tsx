@@ -81,7 +81,7 @@ const JoinWorkspaceScreen = ({navigation}: ScreenProps<'JoinWorkspace'>) => {
         <ActivityIndicator aria-label="Joining" color={colors.primaryText} />
       ) : (
         <AppText variant="detail" color="textMuted" isCentered>
-          No code yet? Ask them to invite you from Team.
+          No code yet? Ask them to invite you.
         </AppText>
       )}
     </WelcomeLayout>
