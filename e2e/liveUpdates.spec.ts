@@ -24,11 +24,18 @@ const getBookingCard = (page: Page) => getButton(page, /^Priya Nair, Main, /);
 test('a teammate’s booking shows through the socket, without a poll', async ({
   page,
 }) => {
+  const messages: unknown[] = [];
+  page.on('websocket', socket =>
+    socket.on('framereceived', ({payload}) =>
+      messages.push(JSON.parse(String(payload))),
+    ),
+  );
   const {venue} = await openWithoutPolling(page);
 
-  await createTestBooking(venue);
+  const {revision} = await createTestBooking(venue);
 
   await expect(getBookingCard(page)).toBeVisible();
+  expect(messages.at(-1)).toEqual({revision});
 });
 
 test('a teammate’s booking shows by polling while the socket is down', async ({

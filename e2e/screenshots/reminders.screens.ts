@@ -96,6 +96,9 @@ test('a booking’s reminders', async ({page, captureScreen}) => {
   await typeText(page, 'Title', 'Check the cake delivery');
   await captureScreen('reminders-remind-me');
   await pressButton(page, 'Save reminder');
+  await page.getByText('Reminder saved').waitFor();
+  await page.clock.fastForward(4000);
+  await page.getByRole('checkbox').last().scrollIntoViewIfNeeded();
   await captureScreen('reminders-booking');
 });
 

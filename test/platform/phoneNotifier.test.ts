@@ -42,7 +42,9 @@ const {
   AuthorizationStatus,
   EventType,
 } = require('react-native-notify-kit');
-const runHeadlessTask = registerHeadlessTask.mock.calls.at(0)?.[1]();
+const runHeadlessTask = Object.fromEntries(registerHeadlessTask.mock.calls)[
+  'app.notifee.notification-event'
+]?.();
 
 const isAndroid = Platform.OS === 'android';
 const notification = {
@@ -70,7 +72,7 @@ const emitForegroundEvent = (event: object) =>
 
 const emitBackgroundEvent = (event: object) =>
   isAndroid
-    ? runHeadlessTask!(event)
+    ? runHeadlessTask(event)
     : DeviceEventEmitter.emit(
         'app.notifee.notification-event-background',
         event,

@@ -1,11 +1,10 @@
 import uniqBy from 'lodash/uniqBy';
 import {MINUTE_MS, type Instant} from '../time/intervals';
-import {addLocalDays, type LocalTime} from '../time/localDates';
+import {addLocalDays} from '../time/localDates';
 import {toInstant, toWallTime} from '../time/zonedTime';
 
 const HOUR_MS = 60 * MINUTE_MS;
 const MORNING_TIME = '09:00';
-const EVENING_TIME = '18:00';
 
 export type QuickDueTime = {label: string; instant: Instant};
 
@@ -15,13 +14,12 @@ export const listQuickDueTimes = (
   timeZone: string,
   bookingStart?: Instant,
 ): QuickDueTime[] => {
-  const shiftByDays = (
-    instant: Instant,
-    dayCount: number,
-    time: LocalTime = MORNING_TIME,
-  ): Instant =>
+  const getMorning = (instant: Instant, dayOffset: number): Instant =>
     toInstant(
-      {date: addLocalDays(toWallTime(instant, timeZone).date, dayCount), time},
+      {
+        date: addLocalDays(toWallTime(instant, timeZone).date, dayOffset),
+        time: MORNING_TIME,
+      },
       timeZone,
     );
 
@@ -29,16 +27,15 @@ export const listQuickDueTimes = (
     bookingStart === undefined
       ? []
       : [
-          {label: 'Day before', instant: shiftByDays(bookingStart, -1)},
-          {label: 'Week before', instant: shiftByDays(bookingStart, -7)},
+          {label: 'Day before', instant: getMorning(bookingStart, -1)},
+          {label: 'Week before', instant: getMorning(bookingStart, -7)},
           {label: '1 hour before', instant: bookingStart - HOUR_MS},
         ];
   const candidates = [
     ...beforeBooking,
     {label: 'In 1 hour', instant: now - (now % MINUTE_MS) + HOUR_MS},
-    {label: 'This evening', instant: shiftByDays(now, 0, EVENING_TIME)},
-    {label: 'Tomorrow', instant: shiftByDays(now, 1)},
-    {label: 'Next week', instant: shiftByDays(now, 7)},
+    {label: 'Tomorrow', instant: getMorning(now, 1)},
+    {label: 'Next week', instant: getMorning(now, 7)},
   ];
   return uniqBy(candidates, 'instant').filter(({instant}) => instant > now);
 };

@@ -8,7 +8,7 @@ import SyncProblems from './SyncProblems';
 
 /** What stands above the list on the Reminders tab. */
 const ReminderNotices = () => {
-  // A refusal is the user's decision, so only Settings mentions it.
+  // A denied permission is the user's decision, so only Settings mentions it.
   const isDenied = useAppSelector(selectPermission) === 'denied';
   return (
     <View style={styles.notices}>

@@ -58,7 +58,6 @@ const ReminderRow = ({
         <AppText
           variant="bodyStrong"
           color={done ? 'textMuted' : 'text'}
-          numberOfLines={3}
           style={done && styles.doneTitle}>
           {title}
         </AppText>

@@ -2,6 +2,7 @@ import {useFocusEffect} from '@react-navigation/native';
 import {useCallback} from 'react';
 import {SectionList, View} from 'react-native';
 import {useDispatch} from 'react-redux';
+import AppText from '../../components/AppText';
 import FloatingButton, {
   FLOATING_BUTTON_CLEARANCE,
 } from '../../components/FloatingButton';
@@ -12,6 +13,8 @@ import {createThemedStyles} from '../../hooks/useTheme';
 import {useAppSelector} from '../../store/hooks';
 import {refreshReminders} from '../../store/reminders/operations';
 import {
+  LISTED_DONE_COUNT,
+  selectIsDoneListFull,
   selectReminderGroups,
   selectRemindersStatus,
 } from '../../store/reminders/selectors';
@@ -28,6 +31,7 @@ const RemindersScreen = () => {
   const dispatch = useDispatch();
   const groups = useAppSelector(selectReminderGroups);
   const status = useAppSelector(selectRemindersStatus);
+  const isDoneListFull = useAppSelector(selectIsDoneListFull);
   const {sheet, openNewReminder, openReminder} = useReminderSheet();
   const sections = GROUP_NAMES.map(key => ({key, data: groups[key]})).filter(
     ({data}) => data.length > 0,
@@ -56,6 +60,17 @@ const RemindersScreen = () => {
           <View style={styles.emptyList}>
             <EmptyReminders status={status} onAdd={openNewReminder} />
           </View>
+        }
+        ListFooterComponent={
+          isDoneListFull ? (
+            <AppText
+              variant="detail"
+              color="textMuted"
+              isCentered
+              style={styles.footer}>
+              Done shows the last {LISTED_DONE_COUNT} reminders you completed.
+            </AppText>
+          ) : undefined
         }
         renderSectionHeader={({section}) => (
           <GroupHeader name={section.key} reminderCount={section.data.length} />
@@ -94,6 +109,7 @@ const useStyles = createThemedStyles(colors => ({
     paddingBottom: FLOATING_BUTTON_CLEARANCE,
   },
   emptyList: {flexGrow: 1, paddingTop: SPACING.lg},
+  footer: {paddingTop: SPACING.lg},
   // The cells of a group form one card.
   cell: {
     paddingHorizontal: SPACING.lg,

@@ -28,6 +28,7 @@ const TodayReminders = () => {
 
   return (
     <>
+      <SyncProblems />
       {reminders.length + earlierCount > 0 && (
         <>
           <SectionHeader
@@ -61,7 +62,6 @@ const TodayReminders = () => {
           </RowGroup>
         </>
       )}
-      <SyncProblems />
       {sheet}
     </>
   );

@@ -63,6 +63,16 @@ export const selectReminderById = (
   id: string,
 ): Reminder | undefined => selectRemindersById(state)[id];
 
+/** The server lists this many completed reminders, across the user's workspaces. */
+export const LISTED_DONE_COUNT = 200;
+
+export const selectIsDoneListFull = createSelector(
+  [selectRemindersById],
+  remindersById =>
+    Object.values(remindersById).filter(({done}) => done).length >=
+    LISTED_DONE_COUNT,
+);
+
 /** The active workspace's reminders, by due time. */
 export const selectReminders = createSelector(
   [selectRemindersById, selectWorkspaceId],
