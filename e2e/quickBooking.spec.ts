@@ -1,11 +1,20 @@
 import {expect, test, type Page} from '@playwright/test';
 import {createTestBooking, createTestVenue} from '../dev/apiFixtures';
+import type {BookingCreate} from '../src/api/schema';
 import {getConnection, openToday} from './support/app';
-import {fillQuickBooking, getButton, pressButton} from './support/interactions';
+import {
+  fillQuickBooking,
+  getButton,
+  pressButton,
+  typeText,
+} from './support/interactions';
 
-const openFormBesideBooking = async (page: Page) => {
+const openFormBesideBooking = async (
+  page: Page,
+  overrides?: Partial<BookingCreate>,
+) => {
   const venue = await createTestVenue(getConnection());
-  await createTestBooking(venue);
+  await createTestBooking(venue, overrides);
   await openToday(page, venue);
   await pressButton(page, 'Quick Booking');
 };
@@ -58,4 +67,67 @@ test('an overlapping time in another space saves', async ({page}) => {
   await expect(
     getButton(page, /^Sofia Marín, Garden, .*15:00–17:00/),
   ).toBeVisible();
+});
+
+test('two taps, a name and a guest count make a booking', async ({page}) => {
+  await openFormBesideBooking(page);
+
+  await expect(page.getByLabel('Client name')).toBeFocused();
+  await page.keyboard.type('Sofia Marín\n');
+  await expect(page.getByLabel('Guests', {exact: true})).toBeFocused();
+  await page.keyboard.type('20');
+  await pressButton(page, 'Save booking');
+
+  await expect(getButton(page, /^Sofia Marín, .*20 guests/)).toBeVisible();
+});
+
+test('clean-up refuses a 16:15 start and offers 16:30', async ({page}) => {
+  await openFormBesideBooking(page, {cleanupMinutes: 30});
+  await fillQuickBooking(page, {start: '16:15', end: '18:15'});
+  await expect(getButton(page, 'Save booking')).toBeDisabled();
+
+  await pressButton(page, '16:30–18:30');
+  await pressButton(page, 'Save booking');
+
+  await expect(
+    getButton(page, /^Sofia Marín, Main, .*16:30–18:30/),
+  ).toBeVisible();
+});
+
+test('a conflict offers another space at the same time', async ({page}) => {
+  await openFormBesideBooking(page);
+  await fillQuickBooking(page, {start: '15:00', end: '17:00'});
+
+  await pressButton(page, 'Garden, same time');
+  await pressButton(page, 'Save booking');
+
+  await expect(
+    getButton(page, /^Sofia Marín, Garden, .*15:00–17:00/),
+  ).toBeVisible();
+});
+
+test('the price and clean-up time show on the saved booking', async ({
+  page,
+}) => {
+  await openFormBesideBooking(page);
+  await fillQuickBooking(page, {start: '17:00', end: '19:00'});
+  await pressButton(page, 'More details');
+  await typeText(page, 'Price (GBP)', '450');
+  await typeText(page, 'Clean-up (minutes)', '45');
+
+  await pressButton(page, 'Save booking');
+  await pressButton(page, /^Sofia Marín, Main/);
+
+  await expect(page.getByText('Clean-up until 19:45')).toBeVisible();
+  await expect(page.getByText('£450').last()).toBeVisible();
+});
+
+test('an earlier client’s details are filled in', async ({page}) => {
+  await openFormBesideBooking(page, {clientEmail: 'priya@example.com'});
+  await typeText(page, 'Client name', 'pri');
+
+  await pressButton(page, /^Earlier client Priya Nair/);
+  await pressButton(page, 'More details');
+
+  await expect(page.getByLabel('Email')).toHaveValue('priya@example.com');
 });

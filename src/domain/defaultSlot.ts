@@ -1,6 +1,12 @@
-import {findFreeSlots, getOpeningInterval} from './freeSlots';
-import {MINUTE_MS, type Instant, type Interval} from './time/intervals';
-import {addLocalDays, type LocalDate} from './time/localDates';
+import minBy from 'lodash/minBy';
+import {findFreeSlots, getOpeningInterval, sliceSlot} from './freeSlots';
+import {
+  MINUTE_MS,
+  getDurationMinutes,
+  type Instant,
+  type Interval,
+} from './time/intervals';
+import {addLocalDays, toMinuteOfDay, type LocalDate} from './time/localDates';
 import {toWallTime} from './time/zonedTime';
 import type {Schedule, Space, Workspace} from './types';
 
@@ -22,21 +28,30 @@ export const findDefaultSlot = (
   {workspace, spaces, firstDate, dayCount, now}: DefaultSlotQuery,
   schedule: Schedule,
 ): Interval & {spaceId: string} => {
-  const startsOnFullHour = (slot: Interval): boolean =>
-    toWallTime(slot.start, workspace.timeZone).time.endsWith(':00');
+  const roundUpToHour = (instant: Instant): Instant => {
+    const minute = toMinuteOfDay(toWallTime(instant, workspace.timeZone).time);
+    return instant + ((60 - (minute % 60)) % 60) * MINUTE_MS;
+  };
 
   for (let dayIndex = 0; dayIndex < dayCount; dayIndex++) {
-    const opening = getOpeningInterval(
-      workspace,
-      addLocalDays(firstDate, dayIndex),
-    );
-    const bounds = {start: Math.max(opening.start, now), end: opening.end};
+    const date = addLocalDays(firstDate, dayIndex);
     const slots = findFreeSlots(
-      {spaces, bounds, durationMinutes: DEFAULT_DURATION_MINUTES},
+      {
+        spaces,
+        bounds: [getOpeningInterval(workspace, date)],
+        earliestStart: now,
+        durationMinutes: DEFAULT_DURATION_MINUTES,
+      },
       schedule,
     );
+    const fullHourSlots = slots
+      .map(slot => ({...slot, start: roundUpToHour(slot.start)}))
+      .filter(slot => getDurationMinutes(slot) >= DEFAULT_DURATION_MINUTES);
     if (slots.length > 0) {
-      return slots.find(startsOnFullHour) ?? slots[0];
+      return sliceSlot(
+        minBy(fullHourSlots, 'start') ?? slots[0],
+        DEFAULT_DURATION_MINUTES,
+      );
     }
   }
   const {start} = getOpeningInterval(workspace, firstDate);

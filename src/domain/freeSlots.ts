@@ -1,19 +1,38 @@
-import range from 'lodash/range';
+import groupBy from 'lodash/groupBy';
+import sortBy from 'lodash/sortBy';
+import sortedIndex from 'lodash/sortedIndex';
 import {TIME_STEP_MINUTES} from '../constants/limits';
-import {findConflict, type Slot, type Turnaround} from './conflicts';
-import {MINUTE_MS, type Interval} from './time/intervals';
+import {
+  addTurnaround,
+  coversSpace,
+  getOccupiedInterval,
+  isActiveBooking,
+  type Slot,
+  type Turnaround,
+} from './conflicts';
+import {
+  MINUTE_MS,
+  getDurationMinutes,
+  mergeIntervals,
+  parseInterval,
+  type Instant,
+  type Interval,
+} from './time/intervals';
 import type {LocalDate} from './time/localDates';
 import {toInstant} from './time/zonedTime';
-import type {Schedule, Workspace} from './types';
+import type {Schedule, Space, Workspace} from './types';
 
 const STEP_MS = TIME_STEP_MINUTES * MINUTE_MS;
 
+type SpaceTurnaround = Turnaround & {id: string};
+
 export type FreeSlotQuery = {
-  spaces: (Turnaround & {id: string})[];
-  /** A slot starts and ends within these bounds. */
-  bounds: Interval;
+  /** Each with the set-up and clean-up time that the new booking would have there. */
+  spaces: SpaceTurnaround[];
+  /** A slot lies within one of these intervals. */
+  bounds: Interval[];
+  earliestStart: Instant;
   durationMinutes: number;
-  ignoredBookingId?: string;
 };
 
 export const getOpeningInterval = (
@@ -24,22 +43,70 @@ export const getOpeningInterval = (
   end: toInstant({date, time: closingTime}, timeZone),
 });
 
-/** Every conflict-free slot on a 15-minute step, by start time and then in the order of `spaces`. */
+/** A space without a capacity holds any `guestCount`. */
+export const canHoldGuests = ({capacity}: Space, guestCount: number): boolean =>
+  capacity === null || guestCount <= capacity;
+
+export const sliceSlot = (
+  slot: Slot,
+  durationMinutes: number,
+  start: Instant = slot.start,
+): Slot => ({...slot, start, end: start + durationMinutes * MINUTE_MS});
+
+/** The sorted intervals in which an event in `space` has no conflict. `bookings` are those of `space`. */
+const listGaps = (
+  space: SpaceTurnaround,
+  {bookings, blocks}: Schedule,
+): Interval[] => {
+  // The new event's clean-up comes before an existing booking, and its set-up after one.
+  const margins: Turnaround = {
+    setupMinutes: space.cleanupMinutes,
+    cleanupMinutes: space.setupMinutes,
+  };
+  const busyIntervals = mergeIntervals([
+    ...bookings
+      .filter(isActiveBooking)
+      .map(booking => addTurnaround(getOccupiedInterval(booking), margins)),
+    ...blocks.filter(block => coversSpace(block, space.id)).map(parseInterval),
+  ]);
+  return [-Infinity, ...busyIntervals.map(({end}) => end)].map(
+    (start, index) => ({
+      start,
+      end: busyIntervals.at(index)?.start ?? Infinity,
+    }),
+  );
+};
+
+/**
+ * The maximal conflict-free slots that last at least `durationMinutes`, on 15-minute steps.
+ * Any part of one is free too. Sorted by start time, then in the order of `spaces`.
+ */
 export const findFreeSlots = (
-  {spaces, bounds, durationMinutes, ignoredBookingId}: FreeSlotQuery,
-  schedule: Schedule,
+  {spaces, bounds, earliestStart, durationMinutes}: FreeSlotQuery,
+  {bookings, blocks}: Schedule,
 ): Slot[] => {
-  const durationMs = durationMinutes * MINUTE_MS;
-  const firstStart = Math.ceil(bounds.start / STEP_MS) * STEP_MS;
-  return range(firstStart, bounds.end - durationMs + 1, STEP_MS)
-    .flatMap(start =>
-      spaces.map(({id, setupMinutes, cleanupMinutes}) => ({
-        spaceId: id,
-        start,
-        end: start + durationMs,
-        setupMinutes,
-        cleanupMinutes,
-      })),
-    )
-    .filter(slot => findConflict(slot, schedule, ignoredBookingId) === null);
+  const bookingsBySpaceId = groupBy(bookings, 'spaceId');
+  const slots = spaces.flatMap(space => {
+    const {id: spaceId, setupMinutes, cleanupMinutes} = space;
+    const gaps = listGaps(space, {
+      bookings: bookingsBySpaceId[spaceId] ?? [],
+      blocks,
+    });
+    const gapEnds = gaps.map(gap => gap.end);
+    return bounds.flatMap(({start, end}) =>
+      gaps
+        .slice(sortedIndex(gapEnds, start), sortedIndex(gapEnds, end) + 1)
+        .map(gap => ({
+          spaceId,
+          setupMinutes,
+          cleanupMinutes,
+          start:
+            Math.ceil(Math.max(gap.start, start, earliestStart) / STEP_MS) *
+            STEP_MS,
+          end: Math.floor(Math.min(gap.end, end) / STEP_MS) * STEP_MS,
+        }))
+        .filter(slot => getDurationMinutes(slot) >= durationMinutes),
+    );
+  });
+  return sortBy(slots, 'start');
 };

@@ -1,7 +1,9 @@
 import {screen} from '@testing-library/react-native';
+import * as fieldFrameModule from '../../src/components/fields/FieldFrame';
 import {OFFLINE_POLL_INTERVAL_MS} from '../../src/store/sync/saga';
 import {HttpError} from '../fakeServer/routing';
-import {advanceTime, launchSignedInApp} from '../support/app';
+import {advanceTime} from '../support/app';
+import {openFilledForm} from '../support/bookingForm';
 import {
   MAIN_SPACE_ID,
   buildBlock,
@@ -14,17 +16,8 @@ import {
   pressControl,
   typeText,
 } from '../support/interactions';
-import type {VenueOptions} from '../support/venue';
 
 const CREATE_REQUEST = /^POST .*\/bookings$/;
-
-const openFilledForm = async (options?: VenueOptions) => {
-  const venue = await launchSignedInApp(options);
-  await pressButton('Quick Booking');
-  await typeText('Client name', 'Sofia Marín');
-  await typeText('Guests', '20');
-  return venue;
-};
 
 describe('entry', () => {
   test('saves the preselected slot with only a name and a guest count', async () => {
@@ -115,6 +108,25 @@ describe('entry', () => {
     expect(workspace.tables.bookings[0].clientPhone).toBe('+447700900123');
   });
 
+  test.each([
+    'Client name',
+    'Phone',
+    'Guests',
+    'Email',
+    'Notes',
+    'Price (GBP)',
+  ])('typing in %s renders no other field', async label => {
+    const renderFrame = jest.spyOn(fieldFrameModule, 'default');
+    await openFilledForm();
+    await pressButton('More details');
+    renderFrame.mockClear();
+
+    await typeText(label, '12');
+
+    const renderedLabels = renderFrame.mock.calls.map(([props]) => props.label);
+    expect(new Set(renderedLabels)).toEqual(new Set([label]));
+  });
+
   test('keeps the form when the user declines to discard it', async () => {
     await openFilledForm();
 
@@ -145,6 +157,58 @@ describe('conflicts', () => {
     await pickValue('Date', '2031-05-10');
 
     expect(screen.getByText('Floor polishing')).toBeOnTheScreen();
+  });
+
+  test('a suggested time resolves the conflict in one tap', async () => {
+    const {workspace} = await openFilledForm({bookings: [buildBooking()]});
+    await pressControl('radio', 'Main');
+
+    await pressButton('16:00–18:00');
+    await pressButton('Save booking');
+
+    expect(workspace.tables.bookings[1]).toMatchObject({
+      spaceId: MAIN_SPACE_ID,
+      ...buildTimes('16:00', '18:00'),
+    });
+  });
+
+  test('suggests nothing while a neighbouring month is not loaded', async () => {
+    const {server} = await openFilledForm({
+      blocks: [buildBlock(buildTimes('00:00', '23:45', '2031-05-27'))],
+    });
+    await pickValue('Date', '2031-05-15');
+    server.failNextRequest(
+      /^GET .*\/bookings$/,
+      new HttpError(500, 'internal_error'),
+    );
+
+    await pickValue('Date', '2031-05-27');
+
+    expect(screen.getByText('Main is blocked then')).toBeOnTheScreen();
+    expect(screen.queryByText('Free instead')).not.toBeOnTheScreen();
+  });
+
+  test('keeps the form while the conflicting booking is shown', async () => {
+    await openFilledForm({bookings: [buildBooking()]});
+    await pressControl('radio', 'Main');
+
+    await pressButton(/^Priya Nair, Sat 12 Jun/);
+    expect(screen.getByText('30 guests of 100')).toBeOnTheScreen();
+    await pressButton('Back to your booking');
+
+    expect(screen.getByLabelText('Client name')).toHaveDisplayValue(
+      'Sofia Marín',
+    );
+  });
+
+  test('the day strip names the bookings of the selected space', async () => {
+    await openFilledForm({bookings: [buildBooking()]});
+
+    await pressControl('radio', 'Main');
+
+    expect(
+      screen.getByLabelText('Sat 12 Jun: booked 14:00–16:00'),
+    ).toBeOnTheScreen();
   });
 
   test('shows a booking that only the server knew of', async () => {

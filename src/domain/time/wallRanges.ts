@@ -1,6 +1,7 @@
 /** The start and end of a booking as a form holds them. */
+import isEqual from 'lodash/isEqual';
 import {MAX_BOOKING_DAYS} from '../../constants/limits';
-import {DAY_MS, type Interval} from './intervals';
+import {DAY_MS, type Instant, type Interval} from './intervals';
 import {
   MINUTES_PER_DAY,
   addWallMinutes,
@@ -23,17 +24,26 @@ export const toWallRange = (
   end: toWallTime(end, timeZone),
 });
 
+/**
+ * A wall time that `original` also shows keeps that instant, which may be the second occurrence
+ * of a repeated hour.
+ */
 export const toInterval = (
-  {start, end}: WallRange,
+  range: WallRange,
   timeZone: string,
-): Interval => ({
-  start: toInstant(start, timeZone),
-  end: toInstant(end, timeZone),
-});
+  original?: Interval,
+): Interval => {
+  const resolveBound = (bound: keyof Interval): Instant =>
+    original && isEqual(toWallTime(original[bound], timeZone), range[bound])
+      ? original[bound]
+      : toInstant(range[bound], timeZone);
+  return {start: resolveBound('start'), end: resolveBound('end')};
+};
 
 export const validateWallRange = (
   range: WallRange,
   timeZone: string,
+  original?: Interval,
 ): WallRangeError | null => {
   if (isSkippedTime(range.start, timeZone)) {
     return 'startSkipped';
@@ -41,7 +51,7 @@ export const validateWallRange = (
   if (isSkippedTime(range.end, timeZone)) {
     return 'endSkipped';
   }
-  const {start, end} = toInterval(range, timeZone);
+  const {start, end} = toInterval(range, timeZone, original);
   if (end <= start) {
     return 'endNotAfterStart';
   }

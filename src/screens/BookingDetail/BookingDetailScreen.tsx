@@ -4,6 +4,7 @@ import type {ScreenProps} from '../../navigation/types';
 import {selectBookingById} from '../../store/cache/selectors';
 import {useAppSelector} from '../../store/hooks';
 import WorkersCard from '../Assignments/WorkersCard';
+import EditBookingButton from '../BookingForm/EditBookingButton';
 import OfflineBanner from '../Common/OfflineBanner';
 import BookingRemindersCard from '../Reminders/BookingRemindersCard';
 import ActionOverlay from './ActionOverlay';
@@ -27,6 +28,7 @@ const BookingDetail = ({booking}: BookingDetailProps) => {
     <StackScreen
       actions={
         <>
+          <EditBookingButton booking={booking} />
           <BookingMenuButton booking={booking} actions={actions} />
         </>
       }

@@ -1,9 +1,10 @@
-import {useController, useWatch} from 'react-hook-form';
+import {Controller, useWatch} from 'react-hook-form';
 import {StyleSheet} from 'react-native';
 import FieldRow from '../../components/fields/FieldRow';
 import FormTextField from '../../components/fields/FormTextField';
 import PhoneField from '../../components/fields/PhoneField';
 import Notice from '../../components/Notice';
+import {canHoldGuests} from '../../domain/freeSlots';
 import type {Space} from '../../domain/types';
 import type {BookingForm} from './bookingFormSchema';
 
@@ -12,49 +13,46 @@ type ClientFieldsProps = {
   space: Space | undefined;
 };
 
-const ClientFields = ({
-  form: {control, setFocus},
-  space,
-}: ClientFieldsProps) => {
-  const phone = useController({control, name: 'clientPhone'});
-  const guestCount = Number(useWatch({control, name: 'guestCount'}));
+const CapacityNotice = ({form: {control}, space}: ClientFieldsProps) => {
+  const guestCount = Number(useWatch({control, name: 'guestCount'})) || 0;
   return (
-    <>
-      <FormTextField
-        control={control}
-        name="clientName"
-        label="Client name"
-        autoCapitalize="words"
-        autoCorrect={false}
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => setFocus('guestCount')}
+    space &&
+    !canHoldGuests(space, guestCount) && (
+      <Notice
+        tone="warning"
+        text={`${space.name} holds up to ${space.capacity}. You can still save.`}
       />
-      <FieldRow>
-        <PhoneField
-          value={phone.field.value}
-          onChange={phone.field.onChange}
-          error={phone.fieldState.error?.message}
-          style={styles.phone}
-        />
-        <FormTextField
-          control={control}
-          name="guestCount"
-          label="Guests"
-          inputMode="numeric"
-          enterKeyHint="done"
-          style={styles.guests}
-        />
-      </FieldRow>
-      {space && space.capacity !== null && guestCount > space.capacity && (
-        <Notice
-          tone="warning"
-          text={`${space.name} holds up to ${space.capacity}. You can still save.`}
-        />
-      )}
-    </>
+    )
   );
 };
+
+const ClientFields = ({form, space}: ClientFieldsProps) => (
+  <>
+    <FieldRow>
+      <Controller
+        control={form.control}
+        name="clientPhone"
+        render={({field, fieldState}) => (
+          <PhoneField
+            value={field.value}
+            onChange={field.onChange}
+            error={fieldState.error?.message}
+            style={styles.phone}
+          />
+        )}
+      />
+      <FormTextField
+        control={form.control}
+        name="guestCount"
+        label="Guests"
+        inputMode="numeric"
+        enterKeyHint="done"
+        style={styles.guests}
+      />
+    </FieldRow>
+    <CapacityNotice form={form} space={space} />
+  </>
+);
 
 export default ClientFields;
 

@@ -1,28 +1,21 @@
-import {zodResolver} from '@hookform/resolvers/zod';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import {useRef, useState} from 'react';
-import {useForm} from 'react-hook-form';
-import type {ScrollView} from 'react-native';
-import {v4 as generateUuid} from 'uuid';
-import Sheet from '../../components/overlays/Sheet';
-import TextButton from '../../components/TextButton';
+import {useState} from 'react';
+import {useWatch} from 'react-hook-form';
+import {Keyboard} from 'react-native';
+import type {SeriesCreate} from '../../api/schema';
+import {canCreateBooking} from '../../domain/permissions';
 import {parseInterval} from '../../domain/time/intervals';
+import type {Booking} from '../../domain/types';
 import {useFormatter} from '../../hooks/useFormatter';
-import {useOperation} from '../../hooks/useOperation';
 import {useOverlay} from '../../hooks/useOverlay';
-import {createBooking} from '../../store/bookings/operations';
-import {selectTimeZone} from '../../store/cache/selectors';
-import {useAppSelector} from '../../store/hooks';
+import {useWorkspace} from '../../hooks/useWorkspace';
 import {showToast} from '../../utils/toast';
-import OnlineButton from '../Common/OnlineButton';
-import {bookingFormSchema, toBookingFields} from './bookingFormSchema';
-import ClientFields from './ClientFields';
-import ConflictCard from './ConflictCard';
-import DetailFields from './DetailFields';
-import SpaceChips from './SpaceChips';
-import TimeFields from './TimeFields';
+import FormFields from './FormFields';
+import FormSheet from './FormSheet';
+import SaveButton from './SaveButton';
+import SeriesReviewSheet from './SeriesReviewSheet';
+import {useBookingCreation} from './useBookingCreation';
+import {useBookingEditor} from './useBookingEditor';
 import {useInitialValues, type BookingPrefill} from './useInitialValues';
-import {useSlotCheck} from './useSlotCheck';
 
 type QuickBookingSheetProps = {
   prefill?: BookingPrefill;
@@ -32,66 +25,65 @@ type QuickBookingSheetProps = {
 const QuickBookingSheet = ({prefill = {}, onClose}: QuickBookingSheetProps) => {
   const overlay = useOverlay(onClose);
   const {formatDateTimeRange} = useFormatter();
-  const timeZone = useAppSelector(selectTimeZone);
-  const creation = useOperation(createBooking);
-  const form = useForm({
-    resolver: zodResolver(bookingFormSchema),
-    defaultValues: useInitialValues(prefill),
+  const {member} = useWorkspace();
+  const creation = useBookingCreation();
+  const editor = useBookingEditor(useInitialValues(prefill), {
+    isReplaced: ({id, seriesId}) => [id, seriesId].includes(creation.id),
   });
-  // One id for every attempt, so that a retry after a lost response makes no duplicate.
-  const [bookingId] = useState(() => generateUuid());
-  const hasAttemptedSave = useRef(false);
-  const scrollRef = useRef<ScrollView>(null);
-  const [areDetailsShown, setAreDetailsShown] = useState(false);
-  const slotCheck = useSlotCheck(form, bookingId);
-  const {space, timeError, conflict} = slotCheck;
+  const {form, slotCheck} = editor;
+  const isRepeating =
+    useWatch({control: form.control, name: 'repeat.frequency'}) !== null;
+  const [series, setSeries] = useState<SeriesCreate | null>(null);
 
-  const saveBooking = form.handleSubmit(async values => {
-    const result = await creation.run(
-      {id: bookingId, ...toBookingFields(values, timeZone)},
-      hasAttemptedSave.current,
+  const handleSaved = (bookings: Booking[]): void =>
+    overlay.close(() =>
+      showToast(
+        bookings.length === 1
+          ? `Booked for ${formatDateTimeRange(parseInterval(bookings[0]))}`
+          : `Booked ${bookings.length} dates`,
+      ),
     );
-    hasAttemptedSave.current = true;
+
+  const submitForm = form.handleSubmit(async values => {
+    const fields = editor.toBookingFields(values);
+    if (values.repeat) {
+      Keyboard.dismiss();
+      setSeries({...fields, recurrence: values.repeat});
+      return;
+    }
+    const result = await creation.save(fields);
     if (result.ok) {
-      overlay.close(() =>
-        showToast(
-          `Booked for ${formatDateTimeRange(parseInterval(result.value))}`,
-        ),
-      );
+      handleSaved(result.value);
     } else if (result.error.conflict) {
-      scrollRef.current?.scrollTo({y: 0});
+      editor.scrollToTop();
     }
   });
 
   return (
-    <Sheet
+    <FormSheet
       overlay={overlay}
       title="Quick Booking"
-      hasChanges={form.formState.isDirty}
-      scrollRef={scrollRef}
+      form={form}
       footer={
-        <OnlineButton
-          label="Save booking"
-          offlineReason="Booking needs a connection."
-          onPress={saveBooking}
-          isDisabled={timeError !== null || conflict !== null}
+        <SaveButton
+          label={isRepeating ? 'Review dates' : 'Save booking'}
+          // A series can skip its first date like any other.
+          slotCheck={isRepeating ? {...slotCheck, conflict: null} : slotCheck}
+          isPermitted={canCreateBooking(member)}
           isLoading={creation.isRunning}
+          onPress={submitForm}
         />
       }>
-      <SpaceChips form={form} />
-      <TimeFields form={form} slotCheck={slotCheck} />
-      {conflict && space && <ConflictCard conflict={conflict} space={space} />}
-      <ClientFields form={form} space={space} />
-      {areDetailsShown ? (
-        <DetailFields form={form} />
-      ) : (
-        <TextButton
-          label="More details"
-          trailingIcon={ChevronDown}
-          onPress={() => setAreDetailsShown(true)}
+      <FormFields editor={editor} isNew />
+      {series && (
+        <SeriesReviewSheet
+          series={series}
+          creation={creation}
+          onSaved={handleSaved}
+          onClose={() => setSeries(null)}
         />
       )}
-    </Sheet>
+    </FormSheet>
   );
 };
 

@@ -1,28 +1,33 @@
 import {useController} from 'react-hook-form';
 import Chip from '../../components/Chip';
 import ChipGroup from '../../components/ChipGroup';
-import {selectActiveSpaces} from '../../store/cache/selectors';
-import {useAppSelector} from '../../store/hooks';
+import FieldError from '../../components/fields/FieldError';
+import {joinDetails} from '../../domain/text';
 import type {BookingForm} from './bookingFormSchema';
+import type {SlotCheck} from './useSlotCheck';
 
-type SpaceChipsProps = {form: BookingForm};
+type SpaceChipsProps = {form: BookingForm; slotCheck: SlotCheck};
 
-const SpaceChips = ({form: {control}}: SpaceChipsProps) => {
+const SpaceChips = ({form: {control}, slotCheck}: SpaceChipsProps) => {
   const {field} = useController({control, name: 'spaceId'});
-  const spaces = useAppSelector(selectActiveSpaces);
   return (
-    <ChipGroup>
-      {spaces.map(space => (
-        <Chip
-          key={space.id}
-          role="radio"
-          label={space.name}
-          dotColor={space.color}
-          isSelected={space.id === field.value}
-          onPress={() => field.onChange(space.id)}
-        />
-      ))}
-    </ChipGroup>
+    <>
+      <ChipGroup>
+        {slotCheck.spaces.map(space => (
+          <Chip
+            key={space.id}
+            role="radio"
+            label={joinDetails(space.name, space.archived && 'Archived')}
+            dotColor={space.color}
+            isSelected={space.id === field.value}
+            onPress={() => field.onChange(space.id)}
+          />
+        ))}
+      </ChipGroup>
+      {!slotCheck.space && (
+        <FieldError text="That space has been archived. Choose another." />
+      )}
+    </>
   );
 };
 

@@ -15,6 +15,7 @@ import {
 } from '../../domain/time/wallRanges';
 import {useFormatter} from '../../hooks/useFormatter';
 import type {BookingForm} from './bookingFormSchema';
+import DayStrip from './DayStrip';
 import type {SlotCheck} from './useSlotCheck';
 
 type TimeFieldsProps = {
@@ -22,10 +23,8 @@ type TimeFieldsProps = {
   slotCheck: SlotCheck;
 };
 
-const TimeFields = ({
-  form: {control},
-  slotCheck: {timeError, conflict},
-}: TimeFieldsProps) => {
+const TimeFields = ({form: {control}, slotCheck}: TimeFieldsProps) => {
+  const {timeError, conflict} = slotCheck;
   const {formatDate, formatLocalTime} = useFormatter();
   const {value: times, onChange} = useController({
     control,
@@ -73,6 +72,7 @@ const TimeFields = ({
           style={styles.field}
         />
       </FieldRow>
+      <DayStrip times={times} slotCheck={slotCheck} />
       {timeError && (
         <Notice tone="danger" text={errorTexts[timeError]}>
           {timeError === 'endNotAfterStart' && (

@@ -15,7 +15,7 @@ import {
 import {selectNow} from '../../store/device/selectors';
 import {useAppStore} from '../../store/hooks';
 import type {RootState} from '../../store/rootReducer';
-import type {BookingFormValues} from './bookingFormSchema';
+import {NO_REPEAT, type BookingFormValues} from './bookingFormSchema';
 
 const DEFAULT_SLOT_SEARCH_DAYS = 60;
 
@@ -64,12 +64,16 @@ export const useInitialValues = (
     return {
       spaceId: slot.spaceId,
       times: toWallRange(slot, workspace.timeZone),
+      setupMinutes: null,
+      cleanupMinutes: null,
       clientName: '',
       clientPhone: '',
       guestCount: '',
       eventTypeId: null,
       clientEmail: '',
       notes: '',
+      totalPrice: '',
+      repeat: NO_REPEAT,
       ...prefill.values,
     };
   });

@@ -1,3 +1,4 @@
+import upperFirst from 'lodash/upperFirst';
 import ListRow from '../../components/ListRow';
 import {listTurnaroundTexts} from '../../domain/bookingLabels';
 import {parseInterval} from '../../domain/time/intervals';
@@ -21,7 +22,12 @@ const ConflictRow = ({conflict: {kind, item}, onPress}: ConflictRowProps) => {
   ) : (
     <ListRow
       title={item.clientName}
-      subtitle={[timeText, ...listTurnaroundTexts(item, formatter)].join(', ')}
+      subtitle={[
+        timeText,
+        upperFirst(listTurnaroundTexts(item, formatter).join(', ')),
+      ]
+        .filter(Boolean)
+        .join('\n')}
       onPress={onPress}
     />
   );

@@ -3,6 +3,7 @@ import {BALANCE_ROUTES} from './balances';
 import {BLOCK_ROUTES} from './blocks';
 import {BOOKING_ROUTES} from './bookings';
 import {BOOKING_TRANSITION_ROUTES} from './bookingTransitions';
+import {CLIENT_SUGGESTION_ROUTE} from './clientSuggestions';
 import {INVITE_ROUTES} from './invites';
 import {MEMBER_ROUTES} from './members';
 import {REMINDER_ROUTES} from './reminders';
@@ -17,6 +18,7 @@ export const ROUTES = [
   ...BLOCK_ROUTES,
   ...BOOKING_ROUTES,
   ...BOOKING_TRANSITION_ROUTES,
+  CLIENT_SUGGESTION_ROUTE,
   ...INVITE_ROUTES,
   ...MEMBER_ROUTES,
   ...REMINDER_ROUTES,
