@@ -1,6 +1,7 @@
 import MyAssignmentsScreen from '../screens/Assignments/MyAssignmentsScreen';
 import BookingDetailScreen from '../screens/BookingDetail/BookingDetailScreen';
 import WorkspaceLoader from '../screens/Common/WorkspaceLoader';
+import FreeSlotsScreen from '../screens/FreeSlots/FreeSlotsScreen';
 import NeedsAttentionScreen from '../screens/NeedsAttention/NeedsAttentionScreen';
 import PressedReminderSheet from '../screens/Reminders/PressedReminderSheet';
 import {SETTINGS_SCREENS} from './settingsScreens';
@@ -15,6 +16,7 @@ const WorkspaceNavigator = () => (
       <Stack.Screen name="BookingDetail" component={BookingDetailScreen} />
       <Stack.Screen name="NeedsAttention" component={NeedsAttentionScreen} />
       <Stack.Screen name="MyAssignments" component={MyAssignmentsScreen} />
+      <Stack.Screen name="FreeSlots" component={FreeSlotsScreen} />
       {SETTINGS_SCREENS}
     </Stack.Navigator>
     <PressedReminderSheet />
