@@ -110,12 +110,12 @@ export const getTopMinute = (
     ) ??
     toMinuteOfDay(openingTime);
   const leadMinute = floorToHour(focusMinute) - MINUTES_PER_HOUR;
-  const clippedStarts = segments
+  const unfinishedStarts = segments
     .filter(
       ({startMinute, endMinute}) =>
-        endMinute > leadMinute &&
+        endMinute > focusMinute &&
         startMinute >= focusMinute - MAX_LOOK_BACK_MINUTES,
     )
     .map(({startMinute}) => startMinute);
-  return Math.max(floorToHour(Math.min(leadMinute, ...clippedStarts)), 0);
+  return Math.max(floorToHour(Math.min(leadMinute, ...unfinishedStarts)), 0);
 };

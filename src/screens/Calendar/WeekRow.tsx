@@ -1,5 +1,5 @@
 import clamp from 'lodash/clamp';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import Touchable from '../../components/Touchable';
 import {RADIUS, SPACING} from '../../constants/theme';
 import {positionSegments} from '../../domain/calendar/laneLayout';
@@ -59,7 +59,8 @@ const WeekRow = ({
     });
 
   return (
-    <View style={[styles.row, isToday && styles.today, {height}]}>
+    <View style={[styles.row, {height}]}>
+      {isToday && <View style={[StyleSheet.absoluteFill, styles.today]} />}
       <View style={styles.divider} />
       <Touchable
         aria-label={`${formatDate(date, 'long')}${isToday ? ', today' : ''}`}
@@ -117,7 +118,7 @@ export default WeekRow;
 
 const useStyles = createThemedStyles(colors => ({
   row: {flexDirection: 'row', paddingVertical: WEEK_ROW_PADDING},
-  today: {backgroundColor: colors.primaryTint},
+  today: {backgroundColor: colors.primaryTint, opacity: 0.6},
   divider: {
     position: 'absolute',
     left: 0,

@@ -27,6 +27,7 @@ const MAX_LANE_NAME_WIDTH = 112;
 const MAX_UNNAMED_LANE_COUNT = 4;
 const MIN_WEEK_LANE_HEIGHT = 20;
 const MIN_TICK_SPACING = 46;
+const NIGHT_ICON_CLEARANCE = 30;
 
 type ScreenSize = {width: number; fontScale: number; isWide: boolean};
 
@@ -98,6 +99,11 @@ export const getWeekMetrics = (
     tickMinutes: listTickMinutes(
       axis,
       (MIN_TICK_SPACING * gridFontScale) / minuteWidth,
+    ).filter(
+      minute =>
+        axis.nightLength === 0 ||
+        toAxisOffset(minute, axis) * minuteWidth >=
+          NIGHT_ICON_CLEARANCE * gridFontScale,
     ),
     rowHeight: Math.max(
       fittingRowHeight,
