@@ -4,6 +4,7 @@ import type {PlatformServices} from '../../src/platform/types';
 import {showToast} from '../../src/utils/toast';
 import PlainPhoneInput from '../PlainPhoneInput';
 import BrowserDateTimeWheel from './BrowserDateTimeWheel';
+import {pickFile, shareFile} from './browserFiles';
 import BrowserGradient from './BrowserGradient';
 import {getBrowserLocale} from './browserLocale';
 import {createBrowserNotifier} from './browserNotifier';
@@ -29,6 +30,8 @@ export const createPreviewServices = (): PlatformServices => ({
   pushGateway: createSocketPushGateway(API_URL),
   subscribeToNetwork,
   shareText: async text => showToast(`Shared: ${text}`),
+  shareFile,
+  pickFile,
   DateTimeWheel: BrowserDateTimeWheel,
   PhoneInput: PlainPhoneInput,
   Gradient: BrowserGradient,

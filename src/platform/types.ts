@@ -7,6 +7,7 @@ import type {
   TextStyle,
   ViewStyle,
 } from 'react-native';
+import type {DownloadedFile, FilePart} from '../domain/files';
 import type {DeviceLocale} from '../domain/locale';
 import type {PhoneEntry} from '../domain/phoneNumbers';
 import type {LocalNotifier} from './LocalNotifier';
@@ -44,6 +45,14 @@ export type GradientProps = {
   style?: StyleProp<ViewStyle>;
 };
 
+export type PickedFile = {
+  name: string;
+  /** Null when the file's provider does not report it. */
+  sizeBytes: number | null;
+  /** Fetches the content, which may be in cloud storage. Call it once. */
+  createPart: () => Promise<FilePart>;
+};
+
 /** Everything that differs between a phone, the preview and a test. An entry point hands it in. */
 export type PlatformServices = {
   apiUrl: string;
@@ -56,6 +65,10 @@ export type PlatformServices = {
   subscribeToNetwork: (listener: (isConnected: boolean) => void) => Unsubscribe;
   /** Opens the share sheet. */
   shareText: (text: string) => Promise<void>;
+  /** Opens the share sheet. Dismissing the sheet is not an error. */
+  shareFile: (file: DownloadedFile) => Promise<void>;
+  /** Resolves to null when the user cancels. */
+  pickFile: () => Promise<PickedFile | null>;
   DateTimeWheel: ComponentType<DateTimeWheelProps>;
   PhoneInput: ComponentType<PhoneInputProps>;
   Gradient: ComponentType<GradientProps>;

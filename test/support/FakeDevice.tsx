@@ -1,6 +1,8 @@
 import {AppState, TextInput, View, type AppStateStatus} from 'react-native';
 import {FakePushGateway} from '../../dev/FakePushGateway';
+import {toPickedFile} from '../../dev/pickedFile';
 import PlainPhoneInput from '../../dev/PlainPhoneInput';
+import type {DownloadedFile} from '../../src/domain/files';
 import type {DeviceLocale} from '../../src/domain/locale';
 import type {
   DateTimeWheelProps,
@@ -26,6 +28,9 @@ export class FakeDevice {
   pushGateway = new FakePushGateway();
   locale: DeviceLocale = UK_LOCALE;
   sharedTexts: string[] = [];
+  sharedFiles: DownloadedFile[] = [];
+  /** What the user chooses in the file picker. Null cancels it. */
+  fileToPick: File | null = null;
   private isConnected = true;
   private networkListeners = new Set<(isConnected: boolean) => void>();
   private appStateListeners = new Set<(status: AppStateStatus) => void>();
@@ -66,6 +71,10 @@ export class FakeDevice {
       shareText: async text => {
         this.sharedTexts.push(text);
       },
+      shareFile: async file => {
+        this.sharedFiles.push(file);
+      },
+      pickFile: async () => this.fileToPick && toPickedFile(this.fileToPick),
       DateTimeWheel: FakeDateTimeWheel,
       PhoneInput: PlainPhoneInput,
       Gradient: ({style}) => <View style={style} />,

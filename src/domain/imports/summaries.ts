@@ -41,7 +41,7 @@ export const summarizePreview = (report: ImportResponse): Summary => {
   }
   const skippedText =
     skippedCount > 0
-      ? `${formatCount(skippedCount, getRowNoun(report))} will be left out. `
+      ? `${formatCount(skippedCount, getRowNoun(report))} will be left out.\n`
       : '';
   return {
     title: `${formatCount(readyCount, 'booking')} ready`,
@@ -64,6 +64,6 @@ export const summarizeResult = (report: ImportResponse): Summary => {
       createdCount > 0
         ? `${formatCount(createdCount, 'booking')} imported`
         : 'Nothing new to import',
-    message: sentences.filter(Boolean).join(' '),
+    message: sentences.filter(Boolean).join('\n'),
   };
 };

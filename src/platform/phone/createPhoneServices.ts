@@ -4,6 +4,8 @@ import {createSocketPushGateway} from '../socketPushGateway';
 import type {PlatformServices} from '../types';
 import {getApiUrl} from './apiUrl';
 import {getDeviceLocale} from './deviceLocale';
+import {pickFile} from './filePicker';
+import {shareFile} from './fileSharing';
 import NativeDateTimeWheel from './NativeDateTimeWheel';
 import NativeGradient from './NativeGradient';
 import NativePhoneInput from './NativePhoneInput';
@@ -20,6 +22,8 @@ export const createPhoneServices = (): PlatformServices => ({
   shareText: async message => {
     await Share.share({message});
   },
+  shareFile,
+  pickFile,
   DateTimeWheel: NativeDateTimeWheel,
   PhoneInput: NativePhoneInput,
   Gradient: NativeGradient,
