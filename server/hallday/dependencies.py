@@ -1,7 +1,8 @@
 """What `create_app` hands to the routes, and the database session of a request."""
 
+import asyncio
 from collections.abc import AsyncIterator, Callable
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from typing import Annotated
 
 from fastapi import Depends, Request
@@ -12,6 +13,9 @@ from hallday.clock import Clock
 from hallday.database import create_session
 from hallday.mail import Mailer
 from hallday.settings import Settings
+
+# A snapshot of a busy venue takes about 20 MB while it is built.
+MAX_CONCURRENT_SNAPSHOTS = 2
 
 CodeGenerator = Callable[[], str]
 
@@ -24,6 +28,9 @@ class Services:
     get_current_time: Clock
     engine: AsyncEngine
     autocommit_engine: AsyncEngine
+    snapshot_semaphore: asyncio.Semaphore = field(
+        default_factory=lambda: asyncio.Semaphore(MAX_CONCURRENT_SNAPSHOTS)
+    )
 
 
 async def get_services(connection: HTTPConnection) -> Services:

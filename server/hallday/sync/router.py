@@ -2,6 +2,7 @@ from typing import Annotated
 
 from fastapi import Query
 
+from hallday.dependencies import AppServices
 from hallday.errors import describe_errors
 from hallday.sync import service
 from hallday.sync.schemas import ChangesResponse, SnapshotResponse
@@ -17,5 +18,6 @@ async def get_changes(since: Annotated[int, Query(ge=0)], context: ReadContext) 
 
 
 @router.get("/snapshot")
-async def get_snapshot(context: ReadContext) -> SnapshotResponse:
-    return await service.load_snapshot(context)
+async def get_snapshot(context: ReadContext, services: AppServices) -> SnapshotResponse:
+    async with services.snapshot_semaphore:
+        return await service.load_snapshot(context)
