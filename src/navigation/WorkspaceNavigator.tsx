@@ -4,6 +4,7 @@ import WorkspaceLoader from '../screens/Common/WorkspaceLoader';
 import FreeSlotsScreen from '../screens/FreeSlots/FreeSlotsScreen';
 import NeedsAttentionScreen from '../screens/NeedsAttention/NeedsAttentionScreen';
 import PressedReminderSheet from '../screens/Reminders/PressedReminderSheet';
+import SearchScreen from '../screens/Search/SearchScreen';
 import {SETTINGS_SCREENS} from './settingsScreens';
 import {STACK_OPTIONS, Stack} from './stack';
 import TabNavigator from './TabNavigator';
@@ -16,6 +17,7 @@ const WorkspaceNavigator = () => (
       <Stack.Screen name="BookingDetail" component={BookingDetailScreen} />
       <Stack.Screen name="NeedsAttention" component={NeedsAttentionScreen} />
       <Stack.Screen name="MyAssignments" component={MyAssignmentsScreen} />
+      <Stack.Screen name="Search" component={SearchScreen} />
       <Stack.Screen name="FreeSlots" component={FreeSlotsScreen} />
       {SETTINGS_SCREENS}
     </Stack.Navigator>
