@@ -69,6 +69,16 @@ describe('navigation', () => {
     expect(getPeriodTitle()).toBe(expectedTitle);
   });
 
+  test('a tap on a booking opens its detail', async () => {
+    await launchCalendar('Day', {
+      bookings: [buildBooking({notes: 'Cake\nNo nuts'})],
+    });
+
+    await pressButton(/^Priya Nair, /);
+
+    expect(screen.getByText(/No nuts/)).toBeOnTheScreen();
+  });
+
   test('Today returns to the current date', async () => {
     await launchCalendar('Day');
     await pressButton('Next day');

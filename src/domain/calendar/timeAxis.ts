@@ -113,7 +113,7 @@ export const getTopMinute = (
   const unfinishedStarts = segments
     .filter(
       ({startMinute, endMinute}) =>
-        endMinute > focusMinute &&
+        endMinute >= focusMinute &&
         startMinute >= focusMinute - MAX_LOOK_BACK_MINUTES,
     )
     .map(({startMinute}) => startMinute);
