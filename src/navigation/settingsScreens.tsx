@@ -5,8 +5,11 @@ import {
 } from '../domain/permissions';
 import type {Member} from '../domain/types';
 import BusinessDetailsScreen from '../screens/BusinessDetails/BusinessDetailsScreen';
+import CalendarLinkScreen from '../screens/CalendarLink/CalendarLinkScreen';
 import PermissionGate from '../screens/Common/PermissionGate';
 import EventTypesScreen from '../screens/EventTypes/EventTypesScreen';
+import ExportScreen from '../screens/Export/ExportScreen';
+import ImportScreen from '../screens/Import/ImportScreen';
 import CreateWorkspaceScreen from '../screens/Onboarding/CreateWorkspaceScreen';
 import JoinWorkspaceScreen from '../screens/Onboarding/JoinWorkspaceScreen';
 import PersonnelScreen from '../screens/Personnel/PersonnelScreen';
@@ -23,7 +26,7 @@ const createGatedLayout =
     </PermissionGate>
   );
 
-/** The pages under Profile and under Business in Settings. */
+/** The pages that Settings leads to. */
 export const SETTINGS_SCREENS = (
   <Stack.Group>
     <Stack.Screen name="Profile" component={ProfileScreen} />
@@ -53,6 +56,21 @@ export const SETTINGS_SCREENS = (
       name="BusinessDetails"
       component={BusinessDetailsScreen}
       layout={createGatedLayout('Business details', canAdministerWorkspace)}
+    />
+    <Stack.Screen
+      name="Import"
+      component={ImportScreen}
+      layout={createGatedLayout('Import bookings', canManageWorkspace)}
+    />
+    <Stack.Screen
+      name="Export"
+      component={ExportScreen}
+      layout={createGatedLayout('Export bookings', canManageWorkspace)}
+    />
+    <Stack.Screen
+      name="CalendarLink"
+      component={CalendarLinkScreen}
+      layout={createGatedLayout('Calendar link', canManageWorkspace)}
     />
   </Stack.Group>
 );

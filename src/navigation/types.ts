@@ -25,6 +25,9 @@ export type StackParamList = {
   Personnel: undefined;
   EventTypes: undefined;
   BusinessDetails: undefined;
+  Import: undefined;
+  Export: undefined;
+  CalendarLink: undefined;
   NeedsAttention: undefined;
   Search: undefined;
   FreeSlots: undefined;

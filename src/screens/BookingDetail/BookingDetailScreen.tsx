@@ -4,6 +4,7 @@ import type {ScreenProps} from '../../navigation/types';
 import {selectBookingById} from '../../store/cache/selectors';
 import {useAppSelector} from '../../store/hooks';
 import WorkersCard from '../Assignments/WorkersCard';
+import AttachmentsCard from '../Attachments/AttachmentsCard';
 import EditBookingButton from '../BookingForm/EditBookingButton';
 import OfflineBanner from '../Common/OfflineBanner';
 import BookingRemindersCard from '../Reminders/BookingRemindersCard';
@@ -45,6 +46,7 @@ const BookingDetail = ({booking}: BookingDetailProps) => {
       <NotesCard booking={booking} />
       <WorkersCard booking={booking} />
       <BookingRemindersCard booking={booking} />
+      <AttachmentsCard booking={booking} />
       <ClientCard booking={booking} />
       <HistoryCard booking={booking} />
       <ActionOverlay actions={actions} />

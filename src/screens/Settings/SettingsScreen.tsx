@@ -5,6 +5,7 @@ import OfflineBanner from '../Common/OfflineBanner';
 import SyncRefreshControl from '../Common/SyncRefreshControl';
 import NotificationNote from '../Reminders/NotificationNote';
 import BusinessSection from './BusinessSection';
+import DataSection from './DataSection';
 import InsightsSection from './InsightsSection';
 import ProfileCard from './ProfileCard';
 import SignOutSection from './SignOutSection';
@@ -21,6 +22,7 @@ const SettingsScreen = () => (
       <NotificationNote />
       <BusinessSection />
       <InsightsSection />
+      <DataSection />
       <SignOutSection />
     </ScrollView>
   </>

@@ -10,6 +10,7 @@ import {
   selectTimeZone,
 } from '../../store/cache/selectors';
 import {useAppSelector} from '../../store/hooks';
+import ImportOffer from '../Import/ImportOffer';
 
 type EmptyTodayProps = {children: ReactNode};
 
@@ -28,16 +29,19 @@ const EmptyToday = ({children}: EmptyTodayProps) => {
   };
 
   return (
-    <EmptyState
-      illustration={<MarqueeIllustration />}
-      title="No events today"
-      message={
-        nextBooking
-          ? describeNextBooking(nextBooking)
-          : 'Bookings for today will show here.'
-      }>
-      {children}
-    </EmptyState>
+    <>
+      <EmptyState
+        illustration={<MarqueeIllustration />}
+        title="No events today"
+        message={
+          nextBooking
+            ? describeNextBooking(nextBooking)
+            : 'Bookings for today will show here.'
+        }>
+        {children}
+      </EmptyState>
+      <ImportOffer />
+    </>
   );
 };
 

@@ -4,6 +4,7 @@ import {BLOCK_ROUTES} from './blocks';
 import {BOOKING_ROUTES} from './bookings';
 import {BOOKING_TRANSITION_ROUTES} from './bookingTransitions';
 import {CLIENT_SUGGESTION_ROUTE} from './clientSuggestions';
+import {FILE_ROUTES} from './files';
 import {INVITE_ROUTES} from './invites';
 import {MEMBER_ROUTES} from './members';
 import {REMINDER_ROUTES} from './reminders';
@@ -19,6 +20,7 @@ export const ROUTES = [
   ...BOOKING_ROUTES,
   ...BOOKING_TRANSITION_ROUTES,
   CLIENT_SUGGESTION_ROUTE,
+  ...FILE_ROUTES,
   ...INVITE_ROUTES,
   ...MEMBER_ROUTES,
   ...REMINDER_ROUTES,
