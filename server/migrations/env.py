@@ -13,6 +13,9 @@ from hallday.settings import DatabaseSettings
 def run_migrations(connection: Connection) -> None:
     context.configure(connection=connection, target_metadata=metadata)
     with context.begin_transaction():
+        # All migrations share one transaction, and PostgreSQL refuses to alter a table while
+        # deferred checks of rows that an earlier migration changed are pending.
+        context.execute("SET CONSTRAINTS ALL IMMEDIATE")
         context.run_migrations()
 
 
