@@ -18,6 +18,7 @@ from hallday.members.permissions import can_create_booking, can_edit_payments, r
 from hallday.spaces.models import Space
 from hallday.sync.revisions import add_row
 from hallday.workspaces.context import WorkspaceContext, get_referenced_row
+from hallday.workspaces.rows import is_id_in_use
 
 
 def build_booking(context: WorkspaceContext, fields: BookingCreate, space: Space) -> Booking:
@@ -45,8 +46,10 @@ def build_booking(context: WorkspaceContext, fields: BookingCreate, space: Space
 
 async def find_repeated_create(context: WorkspaceContext, booking_id: UUID) -> Booking | None:
     """Return the booking that the caller has already created with `booking_id`, if any."""
+    if not await is_id_in_use(context, booking_id):
+        return None
     booking = await find_booking_in_any_workspace(context, booking_id)
-    if booking is not None and (booking.created_by != context.member.id or booking.deleted_at):
+    if booking is None or booking.created_by != context.member.id or booking.deleted_at:
         raise InvalidFieldError("id", f"id ({booking_id}) is already in use")
     return booking
 

@@ -1,8 +1,9 @@
 """Checks and updates that a workspace's spaces, workers, event types and members share."""
 
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, exists, func, or_, select
+from sqlalchemy import ColumnElement, Select, bindparam, exists, func, or_, select
 
 from hallday.database import SyncedRow
 from hallday.errors import InvalidFieldError, LimitReachedError
@@ -25,23 +26,28 @@ async def count_rows(
     return counts.one()
 
 
-async def check_id_is_unused(context: WorkspaceContext, row_id: UUID) -> None:
+@cache
+def build_id_usage_query() -> Select[tuple[bool]]:
+    """Built on first use, when every model has been imported."""
+    models = SyncedRow.__subclasses__()
+    return select(or_(*(exists().where(model.id == bindparam("row_id")) for model in models)))
+
+
+async def is_id_in_use(context: WorkspaceContext, row_id: UUID) -> bool:
     """Tombstones identify rows by id alone, so an id must be unique across all synced tables."""
-    is_in_use = or_(*(exists().where(table.id == row_id) for table in SyncedRow.__subclasses__()))
-    if await context.session.scalar(select(is_in_use)):
-        raise InvalidFieldError("id", f"id ({row_id}) is already in use")
+    results = await context.session.scalars(build_id_usage_query(), {"row_id": row_id})
+    return results.one()
 
 
 async def find_created_row(
     context: WorkspaceContext, model: type[RowT], row_id: UUID | None
 ) -> RowT | None:
     """Return the row that an earlier try of a create stored under the client's `row_id`."""
-    if row_id is None:
+    if row_id is None or not await is_id_in_use(context, row_id):
         return None
     if rows := await list_rows(context, model, model.id == row_id):
         return rows[0]
-    await check_id_is_unused(context, row_id)
-    return None
+    raise InvalidFieldError("id", f"id ({row_id}) is already in use")
 
 
 def apply_changes(target: object, changes: RequestModel) -> None:

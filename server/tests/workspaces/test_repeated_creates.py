@@ -3,7 +3,7 @@ from uuid import uuid4
 import pytest
 
 from tests.support.clients import get_invalid_fields, read_json
-from tests.support.factories import create_booking
+from tests.support.factories import create_booking, post_booking
 
 PATHS = ["/spaces", "/workers", "/event-types"]
 
@@ -36,3 +36,16 @@ def test_late_retry_does_not_recreate_a_deleted_row(owner, path, body):
     owner.delete(f"{path}/{body['id']}")
 
     assert get_invalid_fields(owner.post(path, json=body)) == ["id"]
+
+
+def test_booking_cannot_take_the_id_of_a_worker(owner, body):
+    read_json(owner.post("/workers", json=body))
+
+    assert get_invalid_fields(post_booking(owner, id=body["id"])) == ["id"]
+
+
+def test_booking_cannot_take_the_id_of_a_deleted_worker(owner, body):
+    owner.post("/workers", json=body)
+    owner.delete(f"/workers/{body['id']}").raise_for_status()
+
+    assert get_invalid_fields(post_booking(owner, id=body["id"])) == ["id"]
