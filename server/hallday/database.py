@@ -25,6 +25,8 @@ POOL_SIZE = 10
 POOL_TIMEOUT_SECONDS = 8
 CONNECT_TIMEOUT_SECONDS = 5
 LOCK_TIMEOUT = "5s"
+# A machine that fails without closing its connections would hold a workspace's lock for hours.
+IDLE_TRANSACTION_TIMEOUT = "2min"
 # Every statement reads a small part of one workspace from memory or an SSD. With the defaults,
 # the planner reads a year of bookings by scanning the whole table in several processes.
 PLANNER_SETTINGS = {"jit": "off", "random_page_cost": "1.1", "max_parallel_workers_per_gather": "0"}
@@ -68,7 +70,11 @@ def create_engine(database_url: str) -> AsyncEngine:
         json_deserializer=from_json,
         connect_args={
             "timeout": CONNECT_TIMEOUT_SECONDS,
-            "server_settings": {"lock_timeout": LOCK_TIMEOUT, **PLANNER_SETTINGS},
+            "server_settings": {
+                "lock_timeout": LOCK_TIMEOUT,
+                "idle_in_transaction_session_timeout": IDLE_TRANSACTION_TIMEOUT,
+                **PLANNER_SETTINGS,
+            },
         },
     )
 

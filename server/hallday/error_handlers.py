@@ -11,7 +11,14 @@ from sqlalchemy.exc import DBAPIError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 
-from hallday.errors import ApiError, ErrorCode, ErrorResponse, FieldError, ValidationErrorResponse
+from hallday.errors import (
+    ApiError,
+    ErrorCode,
+    ErrorResponse,
+    FieldError,
+    InvalidFieldError,
+    ValidationErrorResponse,
+)
 from hallday.logs.request_id import REQUEST_ID_HEADER, current_request_id
 
 logger = logging.getLogger(__name__)
@@ -67,10 +74,20 @@ async def handle_unavailable_database(_request: Request, error: Exception) -> Re
     return build_error_response(503, body)
 
 
+def is_duplicate_id(error: DBAPIError) -> bool:
+    """Two workspaces have separate locks, so both may find one client-generated id unused."""
+    cause = error.orig.__cause__ if error.orig else None
+    return isinstance(cause, asyncpg.UniqueViolationError) and cause.constraint_name.startswith(
+        "pk_"
+    )
+
+
 async def handle_statement_error(request: Request, error: DBAPIError) -> Response:
     sqlstate = getattr(error.orig, "sqlstate", None) or ""
     if error.connection_invalidated or sqlstate.startswith(UNAVAILABLE_SQLSTATE_PREFIXES):
         return await handle_unavailable_database(request, error)
+    if is_duplicate_id(error):
+        return await handle_api_error(request, InvalidFieldError("id", "id is already in use"))
     raise error
 
 

@@ -11,6 +11,7 @@ from hallday.members.models import Member, Role
 from hallday.members.permissions import can_administer_workspace, require_permission
 from hallday.members.schemas import MemberUpdate
 from hallday.sync.revisions import stamp_row
+from hallday.users.locking import prevent_account_deletion
 from hallday.users.models import User
 from hallday.workers.models import Worker
 from hallday.workspaces.context import WorkspaceContext, get_referenced_row, get_row, list_rows
@@ -41,6 +42,7 @@ def build_member(user: User, role: Role) -> Member:
 
 async def check_membership_limit(session: AsyncSession, user: User) -> None:
     """Call before `user` creates or joins a workspace."""
+    await prevent_account_deletion(session, user.id)
     counts = await session.scalars(
         select(func.count()).where(Member.user_id == user.id, Member.status == "active")
     )

@@ -6,11 +6,13 @@ from sqlalchemy import func, select
 from sqlalchemy.dialects.postgresql import insert
 
 from hallday.bookings.models import Booking
-from hallday.errors import InvalidFieldError, NotFoundError
+from hallday.errors import InvalidFieldError, NotFoundError, WorkspaceNotFoundError
 from hallday.reminders.models import Reminder
 from hallday.reminders.queries import IS_OPEN, load_reminder
 from hallday.reminders.schemas import ReminderCreate, ReminderResponse, ReminderUpdate
+from hallday.users.locking import prevent_account_deletion
 from hallday.workspaces.context import WorkspaceContext
+from hallday.workspaces.models import Workspace
 
 MAX_OPEN_COUNT = 1000
 
@@ -23,6 +25,13 @@ def is_own_reminder(context: WorkspaceContext, reminder: Reminder) -> bool:
 
 def build_not_found_error(reminder_id: UUID) -> NotFoundError:
     return NotFoundError(f"The caller has no reminder {reminder_id} in this workspace")
+
+
+async def prevent_workspace_deletion(context: WorkspaceContext) -> None:
+    """FOR KEY SHARE conflicts with a deletion of the workspace, but not with its write lock."""
+    query = select(Workspace.id).where(Workspace.id == context.workspace.id)
+    if await context.session.scalar(query.with_for_update(read=True, key_share=True)) is None:
+        raise WorkspaceNotFoundError(f"workspace {context.workspace.id} has been deleted")
 
 
 async def lock_reminder(context: WorkspaceContext, reminder_id: UUID) -> Reminder | None:
@@ -62,6 +71,8 @@ async def check_open_count(context: WorkspaceContext) -> None:
 
 
 async def create_reminder(context: WorkspaceContext, fields: ReminderCreate) -> ReminderResponse:
+    await prevent_account_deletion(context.session, context.member.user_id)
+    await prevent_workspace_deletion(context)
     reminder_id = fields.id or uuid4()
     inserted_id = await context.session.scalar(
         insert(Reminder)
@@ -90,6 +101,7 @@ async def create_reminder(context: WorkspaceContext, fields: ReminderCreate) -> 
 async def update_reminder(
     context: WorkspaceContext, reminder_id: UUID, fields: ReminderUpdate
 ) -> ReminderResponse:
+    await prevent_workspace_deletion(context)
     reminder = await lock_reminder(context, reminder_id)
     if reminder is None or not is_own_reminder(context, reminder):
         raise build_not_found_error(reminder_id)

@@ -4,6 +4,7 @@ from sqlalchemy import select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hallday.members.models import Member
+from hallday.users.locking import prevent_account_deletion
 from hallday.users.models import User
 from hallday.users.schemas import MembershipResponse, UserResponse, UserUpdate
 from hallday.workspaces.context import lock_workspace
@@ -47,4 +48,5 @@ async def rename_members(session: AsyncSession, user_id: UUID, display_name: str
 async def update_user(session: AsyncSession, user: User, changes: UserUpdate) -> None:
     if "display_name" in changes.model_fields_set:
         await rename_members(session, user.id, changes.display_name)
+    await prevent_account_deletion(session, user.id)
     apply_changes(user, changes)
