@@ -6,7 +6,9 @@ import {createRoot} from 'react-dom/client';
 import App from '../../App';
 import {createAppStore} from '../../src/store/createAppStore';
 import {createPreviewServices} from './createPreviewServices';
+import {emulateFontScale} from './emulateFontScale';
 
+emulateFontScale();
 const services = createPreviewServices();
 
 createRoot(document.getElementById('root')!).render(

@@ -11,5 +11,14 @@ export default defineConfig(e2eConfig, {
       use: {viewport: {width: 320, height: 568}, locale: 'en-US'},
     },
     {name: 'tablet', use: {viewport: {width: 820, height: 1180}}},
+    {
+      name: 'large-text',
+      use: {
+        launchOptions: {
+          ...e2eConfig.use?.launchOptions,
+          args: ['--disable-gpu', '--blink-settings=defaultFontSize=32'],
+        },
+      },
+    },
   ],
 });
