@@ -1,12 +1,13 @@
 import Moon from 'lucide-react-native/icons/moon';
 import {useController} from 'react-hook-form';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import Chip from '../../components/Chip';
 import ChipGroup from '../../components/ChipGroup';
 import DateTimeField from '../../components/fields/DateTimeField';
 import FieldRow from '../../components/fields/FieldRow';
 import Notice from '../../components/Notice';
 import {MAX_BOOKING_DAYS} from '../../constants/limits';
+import {SPACING} from '../../constants/theme';
 import {addLocalDays, type WallTime} from '../../domain/time/localDates';
 import {
   changeEndTime,
@@ -52,25 +53,27 @@ const TimeFields = ({form: {control}, slotCheck}: TimeFieldsProps) => {
           onChange={date => onChange(moveStart(times, {...start, date}))}
           style={styles.field}
         />
-        <DateTimeField
-          mode="time"
-          label="Start"
-          value={start.time}
-          onChange={time => onChange(moveStart(times, {...start, time}))}
-          isInvalid={conflict !== null || timeError === 'startSkipped'}
-          style={styles.field}
-        />
-        <DateTimeField
-          mode="time"
-          label="End"
-          value={end.time}
-          onChange={time => onChange(changeEndTime(times, time))}
-          isInvalid={
-            conflict !== null ||
-            (timeError !== null && timeError !== 'startSkipped')
-          }
-          style={styles.field}
-        />
+        <View style={styles.times}>
+          <DateTimeField
+            mode="time"
+            label="Start"
+            value={start.time}
+            onChange={time => onChange(moveStart(times, {...start, time}))}
+            isInvalid={conflict !== null || timeError === 'startSkipped'}
+            style={styles.field}
+          />
+          <DateTimeField
+            mode="time"
+            label="End"
+            value={end.time}
+            onChange={time => onChange(changeEndTime(times, time))}
+            isInvalid={
+              conflict !== null ||
+              (timeError !== null && timeError !== 'startSkipped')
+            }
+            style={styles.field}
+          />
+        </View>
       </FieldRow>
       <DayStrip times={times} slotCheck={slotCheck} />
       {timeError && (
@@ -106,4 +109,12 @@ export default TimeFields;
 
 const styles = StyleSheet.create({
   field: {flexGrow: 1},
+  // Start and End wrap together on a small phone.
+  times: {
+    flexGrow: 2,
+    maxWidth: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: SPACING.sm,
+  },
 });
