@@ -51,7 +51,7 @@ test('Repeat', async ({page, captureScreen}) => {
   await page.unrouteAll();
   await pressButton(page, 'Retry');
   await page
-    .getByRole('checkbox', {name: /16:00–18:00$/, checked: true})
+    .getByRole('checkbox', {name: /^Saturday/, checked: true})
     .first()
     .click();
   await captureScreen('form-repeat-dates');

@@ -1,5 +1,6 @@
 /** Answers a request such as "a Saturday evening in June for 120". */
 import groupBy from 'lodash/groupBy';
+import memoize from 'lodash/memoize';
 import partition from 'lodash/partition';
 import {
   getWeekday,
@@ -99,10 +100,9 @@ export const searchFreeDays = (
     },
     schedule,
   );
-  const slotsByDate = groupBy(
-    freeSlots,
-    slot => toWallTime(slot.start, timeZone).date,
-  );
+  // Many slots share a start, such as the opening time.
+  const getDate = memoize((start: Instant) => toWallTime(start, timeZone).date);
+  const slotsByDate = groupBy(freeSlots, slot => getDate(slot.start));
   return {
     days: Object.entries(slotsByDate).map(([date, slots]) => ({date, slots})),
     unloadedDateCount: unloadedBounds.length,

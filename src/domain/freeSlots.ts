@@ -1,4 +1,5 @@
 import groupBy from 'lodash/groupBy';
+import mapValues from 'lodash/mapValues';
 import sortBy from 'lodash/sortBy';
 import sortedIndex from 'lodash/sortedIndex';
 import {TIME_STEP_MINUTES} from '../constants/limits';
@@ -20,7 +21,7 @@ import {
 } from './time/intervals';
 import type {LocalDate} from './time/localDates';
 import {toInstant} from './time/zonedTime';
-import type {Schedule, Space, Workspace} from './types';
+import type {Booking, Schedule, Space, Workspace} from './types';
 
 const STEP_MS = TIME_STEP_MINUTES * MINUTE_MS;
 
@@ -53,7 +54,23 @@ export const sliceSlot = (
   start: Instant = slot.start,
 ): Slot => ({...slot, start, end: start + durationMinutes * MINUTE_MS});
 
-/** The sorted intervals in which an event in `space` has no conflict. `bookings` are those of `space`. */
+const intervalCache = new WeakMap<Booking[], Record<string, Interval[]>>();
+
+/** Cached, since a search repeats on the same `bookings` as the user changes its criteria. */
+const listOccupiedIntervals = (
+  bookings: Booking[],
+  spaceId: string,
+): Interval[] => {
+  const intervalsBySpaceId =
+    intervalCache.get(bookings) ??
+    mapValues(groupBy(bookings.filter(isActiveBooking), 'spaceId'), group =>
+      group.map(getOccupiedInterval),
+    );
+  intervalCache.set(bookings, intervalsBySpaceId);
+  return intervalsBySpaceId[spaceId] ?? [];
+};
+
+/** The sorted intervals in which an event in `space` has no conflict. */
 const listGaps = (
   space: SpaceTurnaround,
   {bookings, blocks}: Schedule,
@@ -64,9 +81,9 @@ const listGaps = (
     cleanupMinutes: space.setupMinutes,
   };
   const busyIntervals = mergeIntervals([
-    ...bookings
-      .filter(isActiveBooking)
-      .map(booking => addTurnaround(getOccupiedInterval(booking), margins)),
+    ...listOccupiedIntervals(bookings, space.id).map(interval =>
+      addTurnaround(interval, margins),
+    ),
     ...blocks.filter(block => coversSpace(block, space.id)).map(parseInterval),
   ]);
   return [-Infinity, ...busyIntervals.map(({end}) => end)].map(
@@ -83,15 +100,11 @@ const listGaps = (
  */
 export const findFreeSlots = (
   {spaces, bounds, earliestStart, durationMinutes}: FreeSlotQuery,
-  {bookings, blocks}: Schedule,
+  schedule: Schedule,
 ): Slot[] => {
-  const bookingsBySpaceId = groupBy(bookings, 'spaceId');
   const slots = spaces.flatMap(space => {
     const {id: spaceId, setupMinutes, cleanupMinutes} = space;
-    const gaps = listGaps(space, {
-      bookings: bookingsBySpaceId[spaceId] ?? [],
-      blocks,
-    });
+    const gaps = listGaps(space, schedule);
     const gapEnds = gaps.map(gap => gap.end);
     return bounds.flatMap(({start, end}) =>
       gaps

@@ -1,0 +1,24 @@
+import {getDemoAccount} from '../support/app';
+import {openFreeSlots, searchSaturdayEvenings} from '../support/freeSlots';
+import {
+  getButton,
+  pickValue,
+  pressButton,
+  typeText,
+} from '../support/interactions';
+import {test} from './capture';
+
+test('Find a free slot', async ({page, captureScreen}) => {
+  await openFreeSlots(page, getDemoAccount());
+  await captureScreen('free-slots');
+  await searchSaturdayEvenings(page, '60');
+  await captureScreen('free-slots-filtered');
+  await typeText(page, 'Guests', '900');
+  await getButton(page, 'Start again').scrollIntoViewIfNeeded();
+  await captureScreen('free-slots-empty');
+  await pressButton(page, 'Start again');
+  await page.context().setOffline(true);
+  await pickValue(page, 'First date', '2029-05-20');
+  await pickValue(page, 'Last date', '2029-08-01');
+  await captureScreen('free-slots-offline');
+});
