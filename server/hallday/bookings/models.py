@@ -17,6 +17,7 @@ from hallday.database import (
 
 BookingStatus = Literal["pending", "confirmed", "cancelled"]
 PaymentStatus = Literal["unpaid", "deposit_paid", "paid"]
+Frequency = Literal["daily", "weekly", "monthly"]
 
 NO_OVERLAP_CONSTRAINT = "ex_booking_no_overlap"
 
@@ -57,6 +58,7 @@ class Booking(SyncedRow):
     occupied_start: Mapped[datetime]
     occupied_end: Mapped[datetime]
     series_id: Mapped[UUID | None] = mapped_column(index=True)
+    series_frequency: Mapped[Frequency | None] = mapped_column(Text)
 
     client_name: Mapped[str]
     client_phone: Mapped[str | None]

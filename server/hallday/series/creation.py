@@ -146,6 +146,7 @@ async def create_series(context: WorkspaceContext, fields: SeriesCreate) -> Seri
     series_id = fields.id or uuid4()
     for booking in plan.bookings:
         booking.series_id = series_id
+        booking.series_frequency = fields.recurrence.frequency
         add_row(context, booking)
         record_history(context, booking, "created")
     response = SeriesResponse.model_validate(plan)

@@ -1,14 +1,16 @@
 """Changes to one occurrence and those that follow it in its series, saved all or none."""
 
+from datetime import date
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
+from dateutil.relativedelta import relativedelta
 from sqlalchemy import select
 from sqlalchemy.orm import selectinload
 
 from hallday.bookings.changes import BookingValues, advance_version, filter_changed_values
 from hallday.bookings.editing import SCHEDULE_FIELDS, apply_edit, validate_update
-from hallday.bookings.models import IS_ACTIVE_BOOKING, Booking
+from hallday.bookings.models import IS_ACTIVE_BOOKING, Booking, Frequency
 from hallday.bookings.queries import get_booking
 from hallday.bookings.rules import check_booking_times, check_version
 from hallday.bookings.schemas import BookingDetailsUpdate
@@ -39,19 +41,34 @@ async def list_occurrences_from(context: WorkspaceContext, first: Booking) -> li
     return [first, *following]
 
 
+def get_date_offset(old_date: date, new_date: date, frequency: Frequency | None) -> relativedelta:
+    """A monthly series takes the new day of the month, or the last day of a shorter month."""
+    if frequency != "monthly" or new_date == old_date:
+        return relativedelta(days=(new_date - old_date).days)
+    return relativedelta(
+        years=new_date.year - old_date.year,
+        months=new_date.month - old_date.month,
+        day=new_date.day,
+    )
+
+
 def spread_values(
     bookings: list[Booking], values: BookingValues, zone: ZoneInfo
 ) -> list[BookingValues]:
     """Return the values for each booking, given the `values` of the first.
 
-    After a change of time, each has the first's wall times and moves by as many days as it does.
+    After a change of time, each has the first's wall times and moves by its date offset.
     """
     if not values.keys() & {"start", "end"}:
         return [values] * len(bookings)
     first = bookings[0]
     template = TimeRange(values.get("start", first.start), values.get("end", first.end))
     check_booking_times(template.start, template.end)
-    date_offset = template.start.astimezone(zone).date() - first.start.astimezone(zone).date()
+    date_offset = get_date_offset(
+        first.start.astimezone(zone).date(),
+        template.start.astimezone(zone).date(),
+        first.series_frequency,
+    )
     values_by_index: list[BookingValues] = []
     for booking in bookings:
         local_date = booking.start.astimezone(zone).date() + date_offset

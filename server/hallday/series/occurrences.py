@@ -7,9 +7,10 @@ from zoneinfo import ZoneInfo
 
 from dateutil.relativedelta import relativedelta
 
+from hallday.bookings.models import Frequency
 from hallday.errors import InvalidFieldError
 from hallday.fields import MAX_YEAR, MIN_YEAR
-from hallday.series.schemas import MAX_OCCURRENCE_COUNT, Frequency, Recurrence
+from hallday.series.schemas import MAX_OCCURRENCE_COUNT, Recurrence
 from hallday.time_range import TimeRange
 from hallday.wall_time import convert_to_instant, is_skipped_time
 

@@ -35,6 +35,7 @@ async def update_following(
     """Edit the booking, and copy what changed to the later occurrences that are not cancelled.
 
     A new `start` or `end` gives each the same wall times, and moves each by as many days.
+    In a monthly series, each moves to the new day of the month instead.
     """
     bookings = await following.update_following(context, booking_id, body)
     return [BookingResponse.model_validate(booking) for booking in bookings]

@@ -3,6 +3,7 @@ from typing import Annotated, Literal, Self
 
 from pydantic import Field, model_validator
 
+from hallday.bookings.models import Frequency
 from hallday.bookings.schemas import BookingCreate, BookingResponse
 from hallday.conflicts.schemas import BlockConflict, BookingConflict
 from hallday.fields import LocalDate
@@ -11,7 +12,6 @@ from hallday.schemas import RequestModel, ResponseModel
 MAX_OCCURRENCE_COUNT = 366
 MAX_INTERVAL = 99
 
-Frequency = Literal["daily", "weekly", "monthly"]
 RuleConflictKind = Literal["skipped_time", "occurrence"]
 
 

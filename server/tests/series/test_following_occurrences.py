@@ -152,3 +152,33 @@ def test_staff_cannot_change_a_teammates_series(owner, database, series, send_re
     staff = add_member(database, owner, "staff", can_book=True)
 
     assert get_error(send_request(staff, series[0])) == (403, "forbidden")
+
+
+@pytest.mark.parametrize(
+    ("old_date", "new_date", "expected"),
+    [
+        ("01-31", "01-30", ["01-30", "02-28", "03-30"]),
+        ("01-28", "01-31", ["01-31", "02-28", "03-31"]),
+        ("01-29", "02-02", ["02-02", "03-02", "04-02"]),
+    ],
+)
+def test_monthly_occurrences_move_to_the_new_day_of_the_month(owner, old_date, new_date, expected):
+    first, *_ = create_series(
+        owner, "monthly", start=f"2027-{old_date}T14:00:00Z", end=f"2027-{old_date}T16:00:00Z"
+    )
+
+    response = patch_following(
+        owner, first, start=f"2027-{new_date}T14:00:00Z", end=f"2027-{new_date}T16:00:00Z"
+    )
+
+    assert get_dates(read_json(response)) == expected
+
+
+def test_new_time_from_a_shorter_month_on_keeps_the_monthly_dates(owner):
+    _, february, _ = create_series(
+        owner, "monthly", start="2027-01-31T14:00:00Z", end="2027-01-31T16:00:00Z"
+    )
+
+    response = patch_following(owner, february, start="2027-02-28T13:00:00Z")
+
+    assert get_dates(read_json(response)) == ["02-28", "03-31"]
