@@ -85,6 +85,22 @@ def test_ics_keeps_notes_inside_the_description(owner):
     assert event["DESCRIPTION"] == "Guests: 30\nCake\nEND:VEVENT\nBEGIN:VEVENT"
 
 
+def test_ics_folds_long_text_into_lines_of_at_most_75_bytes(owner):
+    client_name = "测试客户; Анна, " * 10 + "José"
+    create_booking(owner, clientName=client_name)
+
+    content = get_export(owner, "ics").content
+
+    assert max(map(len, content.split(b"\r\n"))) <= 75
+    assert [event["SUMMARY"] for event in Calendar.from_ical(content).events] == [client_name]
+
+
+def test_ics_names_the_calendar_in_one_line(owner):
+    owner.patch("", json={"name": "Sunny\nHall"})
+
+    assert Calendar.from_ical(get_export(owner, "ics").content).calendar_name == "Sunny Hall"
+
+
 def test_export_omits_bookings_outside_the_range_and_the_workspace(owner, other_owner):
     create_booking(owner, start="2027-07-01T00:00:00Z", end="2027-07-01T02:00:00Z")
     create_booking(other_owner)

@@ -140,3 +140,16 @@ def test_folded_line_is_joined_exactly(owner, folded_summary):
     content = build_ics(build_event(JUNE_START, ONE_HOUR)).encode().replace(b"Yoga", folded_summary)
 
     assert list_booking_values(preview_import(owner, content), "clientName") == ["José Ruiz"]
+
+
+def test_folded_lines_stay_with_their_used_or_unused_property(owner):
+    event = build_event(
+        "ATTENDEE;CN=Anna:mailto:anna@\r\n example.com",
+        "DTSTART:20270607T100000Z",
+        "DURATION:PT1H",
+        summary="Yoga \r\n CLASS: Beginners",
+    )
+
+    result = preview_import(owner, build_ics(event))
+
+    assert result["rows"][0]["booking"]["clientName"] == "Yoga CLASS: Beginners"

@@ -30,6 +30,11 @@ LAST_DATE = date(2200, 1, 1)
 MAX_STARTS_PER_HOUR = 4
 # icalendar refuses a lone CR, and spaces after a value. Spaces before a folded line are text.
 LINE_END = re.compile(r"(?<! ) *+(?>\r\n|\r|\n)(?![ \t])|\r\n?")
+# Half or more of the lines that calendar programs write. Each costs icalendar the same to parse.
+UNUSED_PROPERTY = re.compile(
+    r"\n(?:DTSTAMP|CREATED|LAST-MODIFIED|TRANSP|CLASS|PRIORITY|ATTENDEE|ORGANIZER|ATTACH|URL"
+    r"|X-(?:ALT|APPLE|GOOGLE|MICROSOFT|MS)-[\w-]+)[:;].*(?:\n+[ \t].*)*+"
+)
 
 
 def list_values(component: Component, name: str) -> list[object]:
@@ -106,7 +111,7 @@ def get_last_date(events: list[Event], today: date) -> date:
 
 
 def list_occurrences(calendar: Calendar, events: list[Event], today: date) -> list[Event]:
-    if not any(map(needs_expansion, events)):
+    if not any(needs_expansion(calendar, event) for event in events):
         return events
     last_date = get_last_date(events, today)
     for event in events:
@@ -117,10 +122,13 @@ def list_occurrences(calendar: Calendar, events: list[Event], today: date) -> li
     return list(recurring_ical_events.of(series_calendar).between(FIRST_DATE, last_date))
 
 
-def needs_expansion(event: Event) -> bool:
-    start = event.start
-    is_floating = isinstance(start, datetime) and start.tzinfo is None
-    return is_floating or any(name in event for name in ("RRULE", "RDATE", "RECURRENCE-ID"))
+def is_floating_time(value: date) -> bool:
+    return isinstance(value, datetime) and value.tzinfo is None
+
+
+def needs_expansion(calendar: Calendar, event: Event) -> bool:
+    is_recurring = any(name in event for name in ("RRULE", "RDATE", "RECURRENCE-ID"))
+    return is_recurring or ("X-WR-TIMEZONE" in calendar and is_floating_time(event.start))
 
 
 def expand_events(calendar: Calendar, events: list[Event], today: date) -> Iterator[list[Cell]]:
@@ -154,7 +162,8 @@ def generate_rows(calendars: list[Calendar], today: date) -> Iterator[list[Cell]
 def read_ics(text: str, today: date) -> Table:
     # Empties icalendar's process-wide cache, where an earlier file may have defined the same TZID.
     tzp.use_zoneinfo()
-    calendars = Calendar.from_ical(LINE_END.sub("\n", text).encode(), multiple=True)
+    text = UNUSED_PROPERTY.sub("", LINE_END.sub("\n", text))
+    calendars = Calendar.from_ical(text.encode(), multiple=True)
     if not calendars:
         raise UnreadableFileError("file ends before END:VCALENDAR")
     return Table("ics", HEADER, collect_rows(enumerate(generate_rows(calendars, today), start=1)))
