@@ -1,11 +1,13 @@
 """The engine, the declarative base and SQL expressions that several features use."""
 
+from collections.abc import Iterable
 from datetime import datetime
 from typing import Any, ClassVar
 from uuid import UUID, uuid4
 
 from pydantic_core import from_json
 from sqlalchemy import (
+    ARRAY,
     BigInteger,
     ColumnElement,
     DateTime,
@@ -14,7 +16,10 @@ from sqlalchemy import (
     MetaData,
     SQLColumnExpression,
     Text,
+    Uuid,
+    any_,
     func,
+    literal,
     make_url,
     text,
 )
@@ -94,6 +99,11 @@ def build_overlap_filter(
     An end of None is unbounded.
     """
     return func.tstzrange(*first).bool_op("&&")(func.tstzrange(*second))
+
+
+def build_id_filter(column: SQLColumnExpression[UUID], ids: Iterable[UUID]) -> ColumnElement[bool]:
+    """Bind `ids` as one array. `IN` takes a parameter for each, and asyncpg allows 32,767."""
+    return column == any_(literal(list(ids), ARRAY(Uuid)))
 
 
 def build_workspace_index(table_name: str, column_name: str) -> Index:

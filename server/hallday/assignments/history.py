@@ -16,9 +16,12 @@ def record_assignment(
     record_history(context, booking, "worker_assigned", changes)
 
 
+def list_unassignment_changes(worker: Worker) -> list[FieldChange]:
+    return [FieldChange(field="worker", old_value=worker.name, new_value=None)]
+
+
 def record_unassignment(context: WorkspaceContext, booking: Booking, worker: Worker) -> None:
-    changes = [FieldChange(field="worker", old_value=worker.name, new_value=None)]
-    record_history(context, booking, "worker_unassigned", changes)
+    record_history(context, booking, "worker_unassigned", list_unassignment_changes(worker))
 
 
 def record_task_change(

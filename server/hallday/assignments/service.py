@@ -2,12 +2,10 @@
 
 from uuid import UUID, uuid4
 
-from sqlalchemy import select, update
-
 from hallday.assignments.history import record_assignment, record_task_change, record_unassignment
 from hallday.assignments.models import Assignment
 from hallday.assignments.schemas import MAX_ASSIGNMENT_COUNT, AssignmentCreate, AssignmentUpdate
-from hallday.bookings.models import IS_ACTIVE_BOOKING, Booking
+from hallday.bookings.models import Booking
 from hallday.bookings.queries import get_booking
 from hallday.errors import InvalidFieldError, NotFoundError
 from hallday.members.permissions import can_manage_workspace, require_permission
@@ -120,19 +118,3 @@ async def delete_assignment(
     assignment = get_assignment(booking, assignment_id)
     booking.assignments.remove(assignment)
     record_unassignment(context, booking, await get_row(context, Worker, assignment.worker_id))
-
-
-async def record_worker_deletion(context: WorkspaceContext, worker: Worker) -> None:
-    """Stamp each booking that loses `worker`. Only those still to come get a history entry."""
-    has_worker = Booking.id.in_(
-        select(Assignment.booking_id).where(Assignment.worker_id == worker.id)
-    )
-    await context.session.execute(
-        update(Booking)
-        .where(has_worker)
-        .values(revision=context.workspace.revision)
-        .execution_options(synchronize_session=False)
-    )
-    is_upcoming = IS_ACTIVE_BOOKING & (Booking.end > context.now)
-    for booking in await list_rows(context, Booking, has_worker, is_upcoming):
-        record_unassignment(context, booking, worker)

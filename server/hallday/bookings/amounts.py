@@ -2,6 +2,7 @@
 
 from hallday.bookings.changes import BookingValues
 from hallday.bookings.models import Booking
+from hallday.bookings.new_booking import NewBooking
 from hallday.errors import InvalidFieldError
 
 
@@ -22,7 +23,7 @@ def derive_amounts(booking: Booking, values: BookingValues) -> BookingValues:
     return values
 
 
-def check_amounts(booking: Booking) -> None:
+def check_amounts(booking: Booking | NewBooking) -> None:
     if booking.deposit_amount is not None and booking.deposit_paid_at is None:
         raise InvalidFieldError(
             "depositAmount", "depositAmount requires a deposit recorded by mark-deposit-paid"

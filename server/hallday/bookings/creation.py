@@ -1,8 +1,10 @@
 """Creation of a booking."""
 
-from uuid import UUID, uuid4
+from typing import Any
+from uuid import UUID
 
 from hallday.bookings.models import Booking
+from hallday.bookings.new_booking import NewBooking
 from hallday.bookings.queries import find_booking_in_any_workspace
 from hallday.bookings.rules import (
     check_booking_times,
@@ -21,27 +23,21 @@ from hallday.workspaces.context import WorkspaceContext, get_referenced_row
 from hallday.workspaces.rows import is_id_in_use
 
 
-def build_booking(context: WorkspaceContext, fields: BookingCreate, space: Space) -> Booking:
-    """Validate `fields` and return an unsaved pending booking. Runs no query."""
+def build_new_booking(context: WorkspaceContext, fields: BookingCreate, space: Space) -> NewBooking:
+    """Validate `fields` and return a pending booking. Runs no query."""
     check_booking_times(fields.start, fields.end)
     check_space_is_bookable(space)
-    defaults = {
-        "id": uuid4(),
-        "setup_minutes": space.setup_minutes,
-        "cleanup_minutes": space.cleanup_minutes,
-    }
-    booking = Booking(
-        **(defaults | fields.model_dump(exclude_none=True)),
-        status="pending",
-        payment_status="unpaid",
-        created_by=context.member.id,
-        created_at=context.now,
-        updated_at=context.now,
-        version=1,
-        assignments=[],
+    defaults = {"setup_minutes": space.setup_minutes, "cleanup_minutes": space.cleanup_minutes}
+    values: dict[str, Any] = defaults | fields.model_dump(exclude_none=True)
+    booking = NewBooking(
+        **values, created_by=context.member.id, created_at=context.now, updated_at=context.now
     )
     update_occupied_range(booking)
     return booking
+
+
+def build_booking(context: WorkspaceContext, fields: BookingCreate, space: Space) -> Booking:
+    return Booking(**vars(build_new_booking(context, fields, space)), assignments=[])
 
 
 async def find_repeated_create(context: WorkspaceContext, booking_id: UUID) -> Booking | None:

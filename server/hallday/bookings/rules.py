@@ -3,6 +3,7 @@
 from datetime import datetime, timedelta
 
 from hallday.bookings.models import Booking
+from hallday.bookings.new_booking import NewBooking
 from hallday.errors import InvalidFieldError, VersionMismatchError
 from hallday.fields import format_instant
 from hallday.spaces.models import Space
@@ -40,7 +41,7 @@ def check_space_is_bookable(space: Space) -> None:
         raise InvalidFieldError("spaceId", f"spaceId ({space.id}) names an archived space")
 
 
-def update_occupied_range(booking: Booking) -> None:
+def update_occupied_range(booking: Booking | NewBooking) -> None:
     """Call after any change to `start`, `end`, `setup_minutes` or `cleanup_minutes`."""
     booking.occupied_start = booking.start - timedelta(minutes=booking.setup_minutes)
     booking.occupied_end = booking.end + timedelta(minutes=booking.cleanup_minutes)

@@ -8,27 +8,16 @@ from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import (
-    ARRAY,
-    Select,
-    TableValuedAlias,
-    Uuid,
-    any_,
-    bindparam,
-    func,
-    literal,
-    or_,
-    select,
-    text,
-)
+from sqlalchemy import ARRAY, Select, TableValuedAlias, bindparam, func, or_, select, text
 
 from hallday.blocks.models import Block
 from hallday.blocks.queries import list_blocks
 from hallday.bookings.models import IS_ACTIVE_BOOKING, NO_OVERLAP_CONSTRAINT, Booking
+from hallday.bookings.new_booking import NewBooking
 from hallday.bookings.queries import fetch_bookings, select_bookings
 from hallday.conflicts.errors import ScheduleConflictError
 from hallday.conflicts.schemas import BlockConflict, BookingConflict, Conflict
-from hallday.database import build_overlap_filter
+from hallday.database import build_id_filter, build_overlap_filter
 from hallday.workspaces.context import WorkspaceContext
 
 CANDIDATE_COLUMNS = ("id", "space_id", "start", "end", "occupied_start", "occupied_end")
@@ -108,11 +97,10 @@ BLOCKED_BOOKING_IDS = (
 async def load_conflicts(context: WorkspaceContext, item_ids: set[UUID]) -> dict[UUID, Conflict]:
     if not item_ids:
         return {}
-    any_item_id = any_(literal(list(item_ids), ARRAY(Uuid)))
     bookings = await fetch_bookings(
-        context, select_bookings(context).where(Booking.id == any_item_id)
+        context, select_bookings(context).where(build_id_filter(Booking.id, item_ids))
     )
-    blocks = await list_blocks(context, Block.id == any_item_id)
+    blocks = await list_blocks(context, build_id_filter(Block.id, item_ids))
     return {
         **{item.id: BookingConflict(kind="booking", item=item) for item in bookings},
         **{item.id: BlockConflict(kind="block", item=item) for item in blocks},
@@ -123,7 +111,7 @@ async def query_conflicts(
     context: WorkspaceContext,
     item_id_query: Select[Any],
     column_names: Sequence[str],
-    candidates: Sequence[Booking | Block],
+    candidates: Sequence[Booking | NewBooking | Block],
 ) -> list[Conflict | None]:
     arrays = {name: [getattr(item, name) for item in candidates] for name in column_names}
     parameters = {"workspace_id": context.workspace.id, **arrays}
@@ -133,7 +121,7 @@ async def query_conflicts(
 
 
 async def find_conflicts(
-    context: WorkspaceContext, candidates: Sequence[Booking]
+    context: WorkspaceContext, candidates: Sequence[Booking | NewBooking]
 ) -> list[Conflict | None]:
     """Return, for each candidate, a stored item that conflicts with it, or None.
 

@@ -1,6 +1,9 @@
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
+from uuid import UUID
 
-from sqlalchemy import select
+from pydantic_core import to_json
+from sqlalchemy import ARRAY, Text, Uuid, cast, func, insert, literal, select
+from sqlalchemy.dialects.postgresql import JSONB
 
 from hallday.bookings.models import Booking
 from hallday.history.models import HistoryAction, HistoryEntry
@@ -23,6 +26,27 @@ def record_history(
             at=context.now,
             changes=[change.model_dump(by_alias=False) for change in changes],
         )
+    )
+
+
+async def record_history_in_bulk(
+    context: WorkspaceContext,
+    action: HistoryAction,
+    changes_by_booking_id: Mapping[UUID, Sequence[FieldChange]],
+) -> None:
+    """Insert an entry for each of any number of stored bookings, in one statement."""
+    changes = [to_json(item, by_alias=False).decode() for item in changes_by_booking_id.values()]
+    rows = select(
+        func.gen_random_uuid().label("id"),
+        literal(context.workspace.id).label("workspace_id"),
+        func.unnest(literal(list(changes_by_booking_id), ARRAY(Uuid))).label("booking_id"),
+        literal(context.member.id).label("member_id"),
+        literal(action).label("action"),
+        literal(context.now, HistoryEntry.at.type).label("at"),
+        cast(func.unnest(literal(changes, ARRAY(Text))), JSONB).label("changes"),
+    )
+    await context.session.execute(
+        insert(HistoryEntry).from_select(rows.selected_columns.keys(), rows)
     )
 
 

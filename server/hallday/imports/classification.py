@@ -8,6 +8,7 @@ from uuid import UUID
 from sqlalchemy import ARRAY, func, literal, select
 
 from hallday.bookings.models import Booking
+from hallday.bookings.new_booking import NewBooking
 from hallday.conflicts.schemas import Conflict
 from hallday.conflicts.service import find_conflicts
 from hallday.imports.drafts import Draft
@@ -30,7 +31,7 @@ class ReadyRows:
     def add_draft(self, draft: Draft) -> None:
         insort(self.drafts_by_space[draft.booking.space_id], draft, key=get_occupied_end)
 
-    def find_overlap(self, booking: Booking) -> Draft | None:
+    def find_overlap(self, booking: NewBooking) -> Draft | None:
         drafts = self.drafts_by_space[booking.space_id]
         index = bisect_right(drafts, booking.occupied_start, key=get_occupied_end)
         if index < len(drafts) and drafts[index].booking.occupied_start < booking.occupied_end:
@@ -42,7 +43,7 @@ def get_occupied_end(draft: Draft) -> datetime:
     return draft.booking.occupied_end
 
 
-def get_duplicate_key(booking: Booking) -> DuplicateKey:
+def get_duplicate_key(booking: NewBooking) -> DuplicateKey:
     return booking.space_id, booking.start, booking.end, normalize_name(booking.client_name)
 
 

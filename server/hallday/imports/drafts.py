@@ -5,8 +5,8 @@ from typing import cast
 
 from pydantic import TypeAdapter, ValidationError
 
-from hallday.bookings.creation import build_booking
-from hallday.bookings.models import Booking
+from hallday.bookings.creation import build_new_booking
+from hallday.bookings.new_booking import NewBooking
 from hallday.bookings.schemas import BookingCreate
 from hallday.errors import InvalidFieldError
 from hallday.fields import MAX_NAME_LENGTH, Name
@@ -43,7 +43,7 @@ class RowResult:
 class Draft(RowResult):
     """A row that describes a valid booking."""
 
-    booking: Booking
+    booking: NewBooking
     event_type_name: str | None
 
 
@@ -55,10 +55,12 @@ def read_event_type_name(record: Record) -> str | None:
         raise convert_validation_error(error, "eventType") from None
 
 
-def validate_booking(context: WorkspaceContext, values: dict[str, object], space: Space) -> Booking:
+def validate_booking(
+    context: WorkspaceContext, values: dict[str, object], space: Space
+) -> NewBooking:
     """Apply the rules of any new booking. The keys of `values` are those of the JSON body."""
     try:
-        return build_booking(context, BookingCreate.model_validate(values), space)
+        return build_new_booking(context, BookingCreate.model_validate(values), space)
     except ValidationError as error:
         field_name = cast(ImportField, error.errors()[0]["loc"][0])
         raise convert_validation_error(error, field_name) from None

@@ -6,7 +6,8 @@ from typing import TypeVar
 from zoneinfo import ZoneInfo
 
 from hallday.bookings.amounts import check_amounts
-from hallday.bookings.models import Booking, BookingStatus, PaymentStatus
+from hallday.bookings.models import BookingStatus, PaymentStatus
+from hallday.bookings.new_booking import NewBooking
 from hallday.errors import InvalidFieldError
 from hallday.imports.columns import ImportField, index_synonyms, normalize_label
 from hallday.imports.conventions import Conventions, read_amount
@@ -59,7 +60,9 @@ def read_payment(
     return bool(amount), amount
 
 
-def derive_payment_status(booking: Booking, has_deposit: bool, has_payment: bool) -> PaymentStatus:
+def derive_payment_status(
+    booking: NewBooking, has_deposit: bool, has_payment: bool
+) -> PaymentStatus:
     paid_amount, total_price = booking.paid_amount, booking.total_price
     covers_price = paid_amount is None or (total_price is not None and paid_amount >= total_price)
     if has_payment and covers_price:
@@ -68,7 +71,7 @@ def derive_payment_status(booking: Booking, has_deposit: bool, has_payment: bool
 
 
 def apply_payments(
-    booking: Booking, record: Record, conventions: Conventions, zone: ZoneInfo, now: datetime
+    booking: NewBooking, record: Record, conventions: Conventions, zone: ZoneInfo, now: datetime
 ) -> None:
     """Leave `booking` as the payment actions would have, so that each of them can be undone."""
     has_deposit, booking.deposit_amount = read_payment(record, "depositAmount", conventions)

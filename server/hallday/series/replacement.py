@@ -5,11 +5,10 @@ from uuid import UUID
 from sqlalchemy import select
 
 from hallday.bookings.models import IS_ACTIVE_BOOKING, Booking
+from hallday.bookings.new_booking import INITIAL_VERSION
 from hallday.bookings.transitions import change_status, delete_booking
 from hallday.members.permissions import can_manage_workspace
 from hallday.workspaces.context import WorkspaceContext
-
-INITIAL_VERSION = 1
 
 
 async def discard_earlier_create(context: WorkspaceContext, request_id: UUID) -> None:

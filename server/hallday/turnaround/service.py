@@ -1,34 +1,47 @@
 """Applies a space's set-up and clean-up minutes to its future bookings."""
 
+from collections.abc import Sequence
 from datetime import timedelta
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import select
-from sqlalchemy.orm import selectinload
+from sqlalchemy import Row, select, update
 
-from hallday.bookings.changes import filter_changed_values
-from hallday.bookings.editing import apply_edit
+from hallday.bookings.changes import filter_changed_values, list_changes
 from hallday.bookings.models import Booking, build_occupies_after_filter
-from hallday.bookings.schemas import BookingResponse
+from hallday.bookings.queries import fetch_bookings, select_bookings
 from hallday.conflicts.service import defer_overlap_constraint
+from hallday.database import build_id_filter
 from hallday.fields import MAX_TURNAROUND_MINUTES
+from hallday.history.service import record_history_in_bulk
 from hallday.members.permissions import can_administer_workspace, require_permission
 from hallday.spaces.models import Space
 from hallday.time_range import TimeRange
 from hallday.turnaround.schemas import TurnaroundResponse
 from hallday.workspaces.context import WorkspaceContext, get_row
 
+SCHEDULE_ROWS = select(
+    Booking.id,
+    Booking.start,
+    Booking.end,
+    Booking.setup_minutes,
+    Booking.cleanup_minutes,
+    Booking.occupied_start,
+    Booking.occupied_end,
+).order_by(Booking.start)
 
-async def list_schedule(context: WorkspaceContext, space: Space) -> list[Booking]:
+
+def get_minutes(space: Space) -> dict[str, int]:
+    return {"setup_minutes": space.setup_minutes, "cleanup_minutes": space.cleanup_minutes}
+
+
+async def list_schedule(context: WorkspaceContext, space: Space) -> Sequence[Row[Any]]:
     """Return the active future bookings and those that their set-up could reach, by start."""
     earliest_setup_start = context.now - timedelta(minutes=MAX_TURNAROUND_MINUTES)
-    bookings = await context.session.scalars(
-        select(Booking)
-        .where(build_occupies_after_filter(space.id, earliest_setup_start))
-        .order_by(Booking.start)
-        .options(selectinload(Booking.assignments))
+    rows = await context.session.execute(
+        SCHEDULE_ROWS.where(build_occupies_after_filter(space.id, earliest_setup_start))
     )
-    return list(bookings)
+    return rows.all()
 
 
 def is_range_free(time_range: TimeRange, index: int, occupied_ranges: list[TimeRange]) -> bool:
@@ -40,7 +53,7 @@ def is_range_free(time_range: TimeRange, index: int, occupied_ranges: list[TimeR
 
 
 def find_conflicting_indexes(
-    schedule: list[Booking], outdated_indexes: set[int], space: Space
+    schedule: Sequence[Row[Any]], outdated_indexes: set[int], space: Space
 ) -> set[int]:
     """Return those of `outdated_indexes` whose booking has no room for the minutes of `space`.
 
@@ -62,33 +75,52 @@ def find_conflicting_indexes(
             return remaining_indexes
 
 
+async def save_minutes(context: WorkspaceContext, space: Space, bookings: list[Row[Any]]) -> None:
+    """The bulk form of `apply_edit`, whose ORM flush would hold the lock several times longer."""
+    minutes = get_minutes(space)
+    await defer_overlap_constraint(context)
+    await context.session.execute(
+        update(Booking)
+        .where(build_id_filter(Booking.id, [booking.id for booking in bookings]))
+        .values(
+            **minutes,
+            occupied_start=Booking.start - timedelta(minutes=space.setup_minutes),
+            occupied_end=Booking.end + timedelta(minutes=space.cleanup_minutes),
+            version=Booking.version + 1,
+            updated_at=context.now,
+            revision=context.workspace.revision,
+        )
+        .execution_options(synchronize_session=False)
+    )
+    changes = {booking.id: list_changes(booking, minutes) for booking in bookings}
+    await record_history_in_bulk(context, "edited", changes)
+
+
 async def apply_turnaround(
     context: WorkspaceContext, space_id: UUID, *, dry_run: bool
 ) -> TurnaroundResponse:
     """A dry run rolls the transaction back, so that the workspace's revision stays as it was."""
     require_permission(can_administer_workspace(context.member), "apply a space's minutes")
     space = await get_row(context, Space, space_id)
-    values = {"setup_minutes": space.setup_minutes, "cleanup_minutes": space.cleanup_minutes}
+    minutes = get_minutes(space)
     schedule = await list_schedule(context, space)
     outdated_indexes = {
         index
         for index, booking in enumerate(schedule)
-        if booking.start >= context.now and filter_changed_values(booking, values)
+        if booking.start >= context.now and filter_changed_values(booking, minutes)
     }
     conflicting_indexes = find_conflicting_indexes(schedule, outdated_indexes, space)
-    fitting_indexes = outdated_indexes - conflicting_indexes
-    response = TurnaroundResponse(
-        updated_count=len(fitting_indexes),
-        conflicting_bookings=[
-            BookingResponse.model_validate(schedule[index]) for index in sorted(conflicting_indexes)
-        ],
+    fitting_bookings = [schedule[index] for index in sorted(outdated_indexes - conflicting_indexes)]
+    conflicting_bookings = await fetch_bookings(
+        context,
+        select_bookings(context)
+        .where(build_id_filter(Booking.id, [schedule[index].id for index in conflicting_indexes]))
+        .order_by(Booking.start),
     )
     if dry_run:
         await context.session.rollback()
-        return response
-
-    for index in sorted(fitting_indexes):
-        apply_edit(context, schedule[index], values)
-    await defer_overlap_constraint(context)
-    await context.session.flush()
-    return response
+    else:
+        await save_minutes(context, space, fitting_bookings)
+    return TurnaroundResponse(
+        updated_count=len(fitting_bookings), conflicting_bookings=conflicting_bookings
+    )

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from hallday.assignments.service import record_worker_deletion
+from hallday.assignments.worker_deletion import record_worker_deletion
 from hallday.members.permissions import can_manage_workspace, require_permission
 from hallday.members.service import get_referenced_member
 from hallday.sync.revisions import add_row, delete_row

@@ -3,6 +3,7 @@ from tests.support.clients import get_error, read_json
 from tests.support.factories import (
     add_member,
     create_booking,
+    get_changes,
     get_revision,
     list_june_bookings,
     post_booking,
@@ -36,6 +37,17 @@ def test_applied_minutes_are_in_the_history(owner):
     apply_minutes(owner, setupMinutes=15, cleanupMinutes=30)
 
     assert get_last_changes(owner, booking) == {"setupMinutes": (0, 15), "cleanupMinutes": (0, 30)}
+
+
+def test_updated_booking_is_synced_with_a_new_version(owner, clock):
+    create_booking(owner)
+    revision = get_revision(owner)
+    clock.advance(hours=1)
+
+    apply_minutes(owner, cleanupMinutes=30)
+
+    [booking] = get_changes(owner, revision)["bookings"]
+    assert (booking["version"], booking["updatedAt"]) == (2, "2027-06-01T10:00:00Z")
 
 
 def test_booking_without_room_keeps_its_minutes_and_is_listed(owner):
