@@ -164,21 +164,17 @@ for (const formatName of ['CSV', 'Excel (XLSX)']) {
     await startImport(page, venue, file);
 
     expect(await finishImport(page)).toMatchObject([
-      {
-        ...omit(
-          booking,
-          'id',
-          'workspaceId',
-          'spaceId',
-          'revision',
-          'version',
-          'createdBy',
-          'createdAt',
-          'updatedAt',
-        ),
-        // A file holds times to the second.
-        depositPaidAt: `${booking.depositPaidAt?.slice(0, 19)}Z`,
-      },
+      omit(
+        booking,
+        'id',
+        'workspaceId',
+        'spaceId',
+        'revision',
+        'version',
+        'createdBy',
+        'createdAt',
+        'updatedAt',
+      ),
     ]);
   });
 }

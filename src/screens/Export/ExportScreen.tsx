@@ -115,5 +115,5 @@ export default ExportScreen;
 
 const styles = StyleSheet.create({
   section: {gap: SPACING.xs, marginTop: SPACING.xs},
-  field: {flexGrow: 1, flexBasis: 136},
+  field: {flexGrow: 1, flexBasis: 160},
 });

@@ -40,7 +40,7 @@ const PickStep = ({errorText, upload, isBusy, onPickFile}: PickStepProps) => (
     <OfflineBanner />
     <EmptyState
       illustration={<SpreadsheetIllustration />}
-      title="Bring your bookings with you"
+      title="Bring in your bookings"
       message="You check everything before it is saved, and no booking is added twice."
     />
     <RowGroup>
