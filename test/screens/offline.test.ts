@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {Platform} from 'react-native';
 import {REQUEST_TIMEOUT_MS} from '../../src/api/client';
 import {
   OFFLINE_POLL_INTERVAL_MS,
@@ -88,9 +89,8 @@ test('a setting is disabled, with the reason', async () => {
 
   await setConnected(device, false);
 
-  expect(screen.getByLabelText('Email my reminders')).toHaveProp(
-    'disabled',
-    true,
+  expect(screen.getByLabelText('Email my reminders').props).toMatchObject(
+    Platform.select({ios: {disabled: true}, default: {enabled: false}}),
   );
   expect(
     screen.getByRole('button', {
