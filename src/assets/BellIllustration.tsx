@@ -2,7 +2,7 @@ import {Circle, Path, Rect} from 'react-native-svg';
 import IllustrationFrame from './IllustrationFrame';
 import {ARTWORK_COLORS} from './palette';
 
-const {orange, pink, teal, violet, white} = ARTWORK_COLORS;
+const {orange, teal, violet, white} = ARTWORK_COLORS;
 
 /** A reception desk's bell. */
 const BellIllustration = () => (
@@ -14,7 +14,7 @@ const BellIllustration = () => (
     <Path d="M75 106a33 33 0 0 1 18-20" stroke={white} strokeWidth={4} />
     <Rect x={54} y={125} width={104} height={13} rx={5} fill={violet} />
     <Path d="M36 138h148" />
-    <Path d="M106 30v10M80 38l7 8M132 38l-7 8" stroke={pink} />
+    <Path d="M106 30v10M80 38l7 8M132 38l-7 8" />
     <Circle cx={158} cy={96} r={15} fill={teal} />
     <Path d="M151 96l5 5l9-10" stroke={white} strokeWidth={3} />
   </IllustrationFrame>

@@ -1,15 +1,15 @@
 import {useFocusEffect} from '@react-navigation/native';
 import {useCallback} from 'react';
-import {SectionList, View} from 'react-native';
+import {SectionList, StyleSheet, View} from 'react-native';
 import {useDispatch} from 'react-redux';
 import AppText from '../../components/AppText';
+import CardCell from '../../components/CardCell';
 import FloatingButton, {
   FLOATING_BUTTON_CLEARANCE,
 } from '../../components/FloatingButton';
 import TabHeader from '../../components/TabHeader';
-import {CONTENT_COLUMN, RADIUS, SPACING} from '../../constants/theme';
+import {CONTENT_COLUMN, SPACING} from '../../constants/theme';
 import {GROUP_NAMES} from '../../domain/reminders/groups';
-import {createThemedStyles} from '../../hooks/useTheme';
 import {useAppSelector} from '../../store/hooks';
 import {refreshReminders} from '../../store/reminders/operations';
 import {
@@ -27,7 +27,6 @@ import ReminderRow from './ReminderRow';
 import {useReminderSheet} from './useReminderSheet';
 
 const RemindersScreen = () => {
-  const styles = useStyles();
   const dispatch = useDispatch();
   const groups = useAppSelector(selectReminderGroups);
   const status = useAppSelector(selectRemindersStatus);
@@ -52,6 +51,7 @@ const RemindersScreen = () => {
         sections={sections}
         keyExtractor={reminder => reminder.id}
         initialNumToRender={20}
+        windowSize={7}
         stickySectionHeadersEnabled={false}
         refreshControl={<SyncRefreshControl saga={refreshReminders} />}
         contentContainerStyle={styles.content}
@@ -76,19 +76,13 @@ const RemindersScreen = () => {
           <GroupHeader name={section.key} reminderCount={section.data.length} />
         )}
         renderItem={({item, index, section}) => (
-          <View
-            style={[
-              styles.cell,
-              index === 0 && styles.firstCell,
-              index === section.data.length - 1 && styles.lastCell,
-            ]}>
-            {index > 0 && <View style={styles.divider} />}
+          <CardCell index={index} cellCount={section.data.length}>
             <ReminderRow
               reminder={item}
               isDateShown={section.key !== 'today'}
               onOpen={openReminder}
             />
-          </View>
+          </CardCell>
         )}
       />
       {!isEmpty && (
@@ -101,7 +95,7 @@ const RemindersScreen = () => {
 
 export default RemindersScreen;
 
-const useStyles = createThemedStyles(colors => ({
+const styles = StyleSheet.create({
   content: {
     ...CONTENT_COLUMN,
     flexGrow: 1,
@@ -110,23 +104,4 @@ const useStyles = createThemedStyles(colors => ({
   },
   emptyList: {flexGrow: 1, paddingTop: SPACING.lg},
   footer: {paddingTop: SPACING.lg},
-  // The cells of a group form one card.
-  cell: {
-    paddingHorizontal: SPACING.lg,
-    borderLeftWidth: 1,
-    borderRightWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-  },
-  firstCell: {
-    borderTopWidth: 1,
-    borderTopLeftRadius: RADIUS.card,
-    borderTopRightRadius: RADIUS.card,
-  },
-  lastCell: {
-    borderBottomWidth: 1,
-    borderBottomLeftRadius: RADIUS.card,
-    borderBottomRightRadius: RADIUS.card,
-  },
-  divider: {height: 1, backgroundColor: colors.border},
-}));
+});
