@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import {useState, type ReactNode, type Ref} from 'react';
+import {useState, type ReactNode} from 'react';
 import {ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {CONTENT_COLUMN, RADIUS, SPACING} from '../../constants/theme';
@@ -20,7 +20,6 @@ type SheetProps = {
   footer?: ReactNode;
   /** Set when `children` holds its own scrolling list. The sheet then takes the full height. */
   hasOwnScrolling?: boolean;
-  scrollRef?: Ref<ScrollView>;
   /** Runs when the entry animation has ended. */
   onOpened?: () => void;
   /** An overlay that opens above this sheet must be among its children. */
@@ -33,7 +32,6 @@ const Sheet = ({
   hasChanges = false,
   footer,
   hasOwnScrolling = false,
-  scrollRef,
   onOpened,
   children,
 }: SheetProps) => {
@@ -69,7 +67,6 @@ const Sheet = ({
           children
         ) : (
           <ScrollView
-            ref={scrollRef}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}>
             {children}
