@@ -56,6 +56,17 @@ test('opens a match from a month that is not cached', async () => {
   expect(screen.getByRole('heading', {name: 'José Marín'})).toBeOnTheScreen();
 });
 
+test('shows one date label for two matches on one day', async () => {
+  await openSearch([
+    cachedBooking,
+    buildBooking(buildTimes('18:00', '20:00', '2027-09-04')),
+  ]);
+
+  await searchFor('jose');
+
+  expect(screen.getAllByText('Saturday 4 September')).toHaveLength(1);
+});
+
 test('says when nothing matches', async () => {
   await openSearch([]);
 

@@ -3,6 +3,7 @@ import AppText from '../../components/AppText';
 import SectionHeader from '../../components/SectionHeader';
 import {SPACING} from '../../constants/theme';
 import {isUpcoming} from '../../domain/search';
+import type {LocalDate} from '../../domain/time/localDates';
 import {toWallTime} from '../../domain/time/zonedTime';
 import type {Booking} from '../../domain/types';
 import {useFormatter} from '../../hooks/useFormatter';
@@ -23,17 +24,20 @@ const SearchResultRow = ({booking, previousBooking}: SearchResultRowProps) => {
   const startsSection =
     !previousBooking ||
     isUpcoming(previousBooking, now) !== isUpcoming(booking, now);
+  const getStartDate = ({start}: Booking): LocalDate =>
+    toWallTime(Date.parse(start), timeZone).date;
+  const startsDate =
+    startsSection || getStartDate(previousBooking) !== getStartDate(booking);
   return (
     <View style={styles.row}>
       {startsSection && (
         <SectionHeader title={isUpcoming(booking, now) ? 'Upcoming' : 'Past'} />
       )}
-      <AppText variant="label" color="textMuted">
-        {formatRelativeDate(
-          toWallTime(Date.parse(booking.start), timeZone).date,
-          'long',
-        )}
-      </AppText>
+      {startsDate && (
+        <AppText variant="label" color="textMuted">
+          {formatRelativeDate(getStartDate(booking), 'long')}
+        </AppText>
+      )}
       <BookingCard booking={booking} />
     </View>
   );
