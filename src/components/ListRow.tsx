@@ -2,6 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {SPACING, type ColorName} from '../constants/theme';
+import {useLayoutSize} from '../hooks/useLayoutSize';
 import AppText from './AppText';
 import Icon from './Icon';
 import Touchable from './Touchable';
@@ -28,6 +29,16 @@ const ListRow = ({
   trailing = onPress && <Icon icon={ChevronRight} color="textMuted" />,
   isDisabled = false,
 }: ListRowProps) => {
+  const {hasLargeText} = useLayoutSize();
+  const valueText = !!value && (
+    <AppText
+      variant="detail"
+      color="textMuted"
+      isTabular
+      style={!hasLargeText && styles.trailingValue}>
+      {value}
+    </AppText>
+  );
   const content = (
     <>
       {leading}
@@ -35,7 +46,7 @@ const ListRow = ({
         <AppText
           variant="bodyStrong"
           color={isDisabled ? 'textMuted' : titleColor}
-          numberOfLines={2}>
+          numberOfLines={hasLargeText ? 4 : 2}>
           {title}
         </AppText>
         {!!subtitle && (
@@ -43,16 +54,9 @@ const ListRow = ({
             {subtitle}
           </AppText>
         )}
+        {hasLargeText && valueText}
       </View>
-      {!!value && (
-        <AppText
-          variant="detail"
-          color="textMuted"
-          isTabular
-          style={styles.value}>
-          {value}
-        </AppText>
-      )}
+      {!hasLargeText && valueText}
       {trailing}
     </>
   );
@@ -81,5 +85,5 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
   },
   texts: {flex: 1, paddingVertical: 2},
-  value: {maxWidth: '40%', textAlign: 'right'},
+  trailingValue: {maxWidth: '40%', textAlign: 'right'},
 });

@@ -1,13 +1,24 @@
-import type {ReactNode} from 'react';
+import {Children, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {SPACING} from '../../constants/theme';
+import {useLayoutSize} from '../../hooks/useLayoutSize';
 
 type FieldRowProps = {children: ReactNode};
 
-/** Fields side by side, which wrap on a small phone or with large text. */
-const FieldRow = ({children}: FieldRowProps) => (
-  <View style={styles.row}>{children}</View>
-);
+/** Fields side by side, which wrap on a small phone and stack with large text. */
+const FieldRow = ({children}: FieldRowProps) => {
+  const {hasLargeText} = useLayoutSize();
+  return (
+    <View style={styles.row}>
+      {hasLargeText
+        ? Children.map(
+            children,
+            field => field && <View style={styles.fullWidth}>{field}</View>,
+          )
+        : children}
+    </View>
+  );
+};
 
 export default FieldRow;
 
@@ -18,4 +29,5 @@ const styles = StyleSheet.create({
     columnGap: SPACING.sm,
     rowGap: SPACING.md,
   },
+  fullWidth: {width: '100%', flexDirection: 'row'},
 });
