@@ -28,6 +28,10 @@
       [tabindex='-1'] {
         outline: none;
       }
+      /* react-native-web ignores `thumbColor` while a Switch is on. */
+      div:has(+ input[role='switch']) {
+        background-color: white !important;
+      }
     </style>
   </head>
   <body>

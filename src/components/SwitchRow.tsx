@@ -25,6 +25,7 @@ const SwitchRow = ({
       trailing={
         <Switch
           accessibilityLabel={title}
+          accessibilityHint={subtitle}
           value={value}
           onValueChange={onChange}
           disabled={isDisabled}
