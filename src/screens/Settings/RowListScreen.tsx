@@ -1,10 +1,10 @@
 import Plus from 'lucide-react-native/icons/plus';
 import type {ReactElement, ReactNode} from 'react';
-import {FlatList, View} from 'react-native';
+import {FlatList, StyleSheet, View} from 'react-native';
 import AppText from '../../components/AppText';
+import CardCell from '../../components/CardCell';
 import StackScreen from '../../components/StackScreen';
-import {RADIUS, SPACING} from '../../constants/theme';
-import {createThemedStyles} from '../../hooks/useTheme';
+import {SPACING} from '../../constants/theme';
 import OfflineBanner from '../Common/OfflineBanner';
 import OnlineButton from '../Common/OnlineButton';
 import SyncRefreshControl from '../Common/SyncRefreshControl';
@@ -37,76 +37,48 @@ const RowListScreen = <Row extends {id: string}>({
   footer,
   emptyState,
   children,
-}: RowListScreenProps<Row>) => {
-  const styles = useStyles();
-  return (
-    <StackScreen
-      title={title}
-      hasOwnScrolling
-      footer={
-        onAdd && <OnlineButton label={addLabel} icon={Plus} onPress={onAdd} />
-      }>
-      <FlatList
-        data={rows}
-        keyExtractor={row => row.id}
-        initialNumToRender={14}
-        keyboardShouldPersistTaps="handled"
-        refreshControl={<SyncRefreshControl />}
-        contentContainerStyle={styles.content}
-        ListHeaderComponent={
-          <View style={styles.header}>
-            <OfflineBanner />
-            {header}
-            {rows.length > 0 && (
-              <AppText variant="detail" color="textMuted">
-                {description}
-              </AppText>
-            )}
-          </View>
-        }
-        ListFooterComponent={footer}
-        ListFooterComponentStyle={styles.footer}
-        ListEmptyComponent={emptyState}
-        renderItem={({item, index}) => (
-          <View
-            style={[
-              styles.cell,
-              index === 0 && styles.firstCell,
-              index === rows.length - 1 && styles.lastCell,
-            ]}>
-            <View style={index > 0 && styles.dividedRow}>
-              {renderRow(item)}
-            </View>
-          </View>
-        )}
-      />
-      {children}
-    </StackScreen>
-  );
-};
+}: RowListScreenProps<Row>) => (
+  <StackScreen
+    title={title}
+    hasOwnScrolling
+    footer={
+      onAdd && <OnlineButton label={addLabel} icon={Plus} onPress={onAdd} />
+    }>
+    <FlatList
+      data={rows}
+      keyExtractor={row => row.id}
+      initialNumToRender={14}
+      keyboardShouldPersistTaps="handled"
+      refreshControl={<SyncRefreshControl />}
+      contentContainerStyle={styles.content}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          <OfflineBanner />
+          {header}
+          {rows.length > 0 && (
+            <AppText variant="detail" color="textMuted">
+              {description}
+            </AppText>
+          )}
+        </View>
+      }
+      ListFooterComponent={footer}
+      ListFooterComponentStyle={styles.footer}
+      ListEmptyComponent={emptyState}
+      renderItem={({item, index}) => (
+        <CardCell index={index} cellCount={rows.length}>
+          {renderRow(item)}
+        </CardCell>
+      )}
+    />
+    {children}
+  </StackScreen>
+);
 
 export default RowListScreen;
 
-const useStyles = createThemedStyles(colors => ({
+const styles = StyleSheet.create({
   content: {flexGrow: 1, padding: SPACING.lg, paddingTop: SPACING.xs},
   header: {gap: SPACING.md, marginBottom: SPACING.md},
   footer: {marginTop: SPACING.md},
-  cell: {
-    paddingHorizontal: SPACING.lg,
-    borderLeftWidth: 1,
-    borderRightWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-  },
-  firstCell: {
-    borderTopWidth: 1,
-    borderTopLeftRadius: RADIUS.card,
-    borderTopRightRadius: RADIUS.card,
-  },
-  lastCell: {
-    borderBottomWidth: 1,
-    borderBottomLeftRadius: RADIUS.card,
-    borderBottomRightRadius: RADIUS.card,
-  },
-  dividedRow: {borderTopWidth: 1, borderTopColor: colors.border},
-}));
+});

@@ -1,14 +1,15 @@
-import {View} from 'react-native';
-import CheckMark from '../../components/CheckMark';
-import ListRow from '../../components/ListRow';
-import RowGroup from '../../components/RowGroup';
-import Touchable from '../../components/Touchable';
+import RadioList, {type RadioOption} from '../../components/RadioList';
 import {ROLE_LABELS, type AssignableRole} from '../../domain/roles';
 
-const OPTIONS: {role: AssignableRole; description: string}[] = [
-  {role: 'staff', description: 'Sees the calendar and their assignments.'},
+const OPTIONS: RadioOption<AssignableRole>[] = [
   {
-    role: 'manager',
+    value: 'staff',
+    label: ROLE_LABELS.staff,
+    description: 'Sees the calendar and their assignments.',
+  },
+  {
+    value: 'manager',
+    label: ROLE_LABELS.manager,
     description: 'Runs bookings, payments, blocked time and personnel.',
   },
 ];
@@ -19,24 +20,7 @@ type RolePickerProps = {
 };
 
 const RolePicker = ({value, onChange}: RolePickerProps) => (
-  <View role="radiogroup">
-    <RowGroup>
-      {OPTIONS.map(({role, description}) => (
-        <Touchable
-          key={role}
-          role="radio"
-          aria-label={`${ROLE_LABELS[role]}, ${description}`}
-          aria-checked={role === value}
-          onPress={() => onChange(role)}>
-          <ListRow
-            title={ROLE_LABELS[role]}
-            subtitle={description}
-            leading={<CheckMark isChecked={role === value} />}
-          />
-        </Touchable>
-      ))}
-    </RowGroup>
-  </View>
+  <RadioList options={OPTIONS} value={value} onChange={onChange} />
 );
 
 export default RolePicker;
