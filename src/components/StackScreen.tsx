@@ -4,6 +4,7 @@ import type {ReactNode} from 'react';
 import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {CONTENT_COLUMN, SPACING} from '../constants/theme';
+import {useScrollContentStyle} from '../hooks/useScrollContentStyle';
 import {createThemedStyles} from '../hooks/useTheme';
 import AppText from './AppText';
 import IconButton from './IconButton';
@@ -14,7 +15,7 @@ type StackScreenProps = {
   actions?: ReactNode;
   /** Pinned above the home bar and the keyboard. */
   footer?: ReactNode;
-  /** Set when `children` holds its own scrolling list. */
+  /** Set when `children` holds its own scrolling list. Without a `footer`, the list needs `useScrollContentStyle`. */
   hasOwnScrolling?: boolean;
   children: ReactNode;
 };
@@ -30,7 +31,7 @@ const StackScreen = ({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
-  const bottomInset = footer ? 0 : insets.bottom;
+  const contentStyle = useScrollContentStyle();
   return (
     <KeyboardAvoidingView
       behavior="padding"
@@ -55,15 +56,14 @@ const StackScreen = ({
         {actions}
       </View>
       {hasOwnScrolling ? (
-        <View style={[styles.fixedContent, {paddingBottom: bottomInset}]}>
-          {children}
-        </View>
+        <View style={styles.fixedContent}>{children}</View>
       ) : (
         <ScrollView
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[
-            styles.scrollContent,
-            {paddingBottom: bottomInset + SPACING.lg},
+            CONTENT_COLUMN,
+            contentStyle,
+            !!footer && styles.contentAboveFooter,
           ]}>
           {children}
         </ScrollView>
@@ -87,11 +87,5 @@ const useStyles = createThemedStyles(colors => ({
   },
   title: {flex: 1, paddingLeft: SPACING.xs},
   fixedContent: {...CONTENT_COLUMN, flex: 1},
-  scrollContent: {
-    ...CONTENT_COLUMN,
-    flexGrow: 1,
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.lg,
-    paddingTop: SPACING.xs,
-  },
+  contentAboveFooter: {paddingBottom: SPACING.lg},
 }));

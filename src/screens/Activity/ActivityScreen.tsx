@@ -14,6 +14,7 @@ import {canManageWorkspace} from '../../domain/permissions';
 import {toWallTime} from '../../domain/time/zonedTime';
 import {useFormatter} from '../../hooks/useFormatter';
 import {usePagedData} from '../../hooks/usePagedData';
+import {useScrollContentStyle} from '../../hooks/useScrollContentStyle';
 import type {ScreenProps} from '../../navigation/types';
 import {loadActivity} from '../../store/activity/operations';
 import {selectTimeZone} from '../../store/cache/selectors';
@@ -23,6 +24,7 @@ import PermissionGate from '../Common/PermissionGate';
 import ActivityCard from './ActivityCard';
 
 const Activity = ({navigation}: ScreenProps<'Activity'>) => {
+  const contentStyle = useScrollContentStyle();
   const {formatRelativeDate} = useFormatter();
   const timeZone = useAppSelector(selectTimeZone);
   const {items, hasMore, hasFailed, loadMore, reload} =
@@ -69,7 +71,7 @@ const Activity = ({navigation}: ScreenProps<'Activity'>) => {
         renderItem={({item}) => <ActivityCard entry={item} />}
         stickySectionHeadersEnabled={false}
         onEndReached={loadMore}
-        contentContainerStyle={styles.content}
+        contentContainerStyle={[contentStyle, styles.content]}
         ListEmptyComponent={renderPlaceholder()}
         ListFooterComponent={
           <PagingFooter
@@ -93,10 +95,5 @@ export default ActivityScreen;
 
 const styles = StyleSheet.create({
   banner: {marginHorizontal: SPACING.lg, marginBottom: SPACING.sm},
-  content: {
-    flexGrow: 1,
-    gap: SPACING.sm,
-    paddingHorizontal: SPACING.lg,
-    paddingBottom: SPACING.lg,
-  },
+  content: {gap: SPACING.sm},
 });

@@ -7,6 +7,7 @@ import StackScreen from '../../components/StackScreen';
 import TextButton from '../../components/TextButton';
 import {SPACING} from '../../constants/theme';
 import {useRemoteData} from '../../hooks/useRemoteData';
+import {useScrollContentStyle} from '../../hooks/useScrollContentStyle';
 import type {ScreenProps} from '../../navigation/types';
 import {loadUpcomingAssignments} from '../../store/assignments/operations';
 import {selectUpcomingAssignments} from '../../store/assignments/selectors';
@@ -18,6 +19,7 @@ import AssignmentCard from './AssignmentCard';
 
 /** Shows the cached assignments at once; the request adds those beyond the loaded months. */
 const MyAssignmentsScreen = ({navigation}: ScreenProps<'MyAssignments'>) => {
+  const contentStyle = useScrollContentStyle();
   const assignments = useAppSelector(selectUpcomingAssignments);
   const isOffline = useAppSelector(selectIsOffline);
   const {error, reload} = useRemoteData(loadUpcomingAssignments);
@@ -29,7 +31,7 @@ const MyAssignmentsScreen = ({navigation}: ScreenProps<'MyAssignments'>) => {
         keyExtractor={assignment => assignment.id}
         renderItem={({item}) => <AssignmentCard assignment={item} />}
         refreshControl={<SyncRefreshControl />}
-        contentContainerStyle={styles.content}
+        contentContainerStyle={contentStyle}
         ListEmptyComponent={
           <EmptyState
             illustration={<ClipboardIllustration />}
@@ -57,11 +59,9 @@ const MyAssignmentsScreen = ({navigation}: ScreenProps<'MyAssignments'>) => {
 export default MyAssignmentsScreen;
 
 const styles = StyleSheet.create({
-  banner: {marginHorizontal: SPACING.lg, marginBottom: SPACING.sm},
-  content: {
-    flexGrow: 1,
-    gap: SPACING.md,
-    padding: SPACING.lg,
-    paddingTop: SPACING.xs,
+  banner: {
+    marginHorizontal: SPACING.lg,
+    marginTop: SPACING.xs,
+    marginBottom: SPACING.sm,
   },
 });

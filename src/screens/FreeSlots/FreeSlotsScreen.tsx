@@ -5,6 +5,7 @@ import {SPACING} from '../../constants/theme';
 import type {Slot} from '../../domain/conflicts';
 import {sliceSlot} from '../../domain/freeSlots';
 import {canCreateBooking} from '../../domain/permissions';
+import {useScrollContentStyle} from '../../hooks/useScrollContentStyle';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import {selectToday} from '../../store/cache/selectors';
 import {selectIsOffline} from '../../store/device/selectors';
@@ -19,6 +20,7 @@ import SearchSummary from './SearchSummary';
 import {useSlotSearch} from './useSlotSearch';
 
 const FreeSlotsScreen = () => {
+  const contentStyle = useScrollContentStyle();
   const canBook = canCreateBooking(useWorkspace().member);
   const isOffline = useAppSelector(selectIsOffline);
   const today = useAppSelector(selectToday);
@@ -38,7 +40,7 @@ const FreeSlotsScreen = () => {
         initialNumToRender={4}
         windowSize={5}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
+        contentContainerStyle={contentStyle}
         ListHeaderComponent={
           <View style={styles.header}>
             <OfflineBanner />
@@ -74,11 +76,5 @@ const FreeSlotsScreen = () => {
 export default FreeSlotsScreen;
 
 const styles = StyleSheet.create({
-  content: {
-    flexGrow: 1,
-    gap: SPACING.md,
-    padding: SPACING.lg,
-    paddingTop: SPACING.xs,
-  },
   header: {gap: SPACING.md},
 });

@@ -1,12 +1,12 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type {ReactElement} from 'react';
-import {FlatList, StyleSheet} from 'react-native';
+import {FlatList} from 'react-native';
 import Notice from '../../components/Notice';
 import PagingFooter from '../../components/PagingFooter';
 import SkeletonList from '../../components/SkeletonList';
 import TextButton from '../../components/TextButton';
-import {SPACING} from '../../constants/theme';
 import type {BookingQuery} from '../../domain/search';
+import {useScrollContentStyle} from '../../hooks/useScrollContentStyle';
 import {selectIsOffline} from '../../store/device/selectors';
 import {useAppSelector} from '../../store/hooks';
 import SearchResultRow from './SearchResultRow';
@@ -23,6 +23,7 @@ const SearchResults = ({
   excludedBookingId,
   emptyState,
 }: SearchResultsProps) => {
+  const contentStyle = useScrollContentStyle();
   const isOffline = useAppSelector(selectIsOffline);
   const {items, isFromCache, hasMore, hasFailed, loadMore, reload} =
     useBookingSearch(query);
@@ -53,7 +54,7 @@ const SearchResults = ({
       onEndReached={loadMore}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
+      contentContainerStyle={contentStyle}
       ListHeaderComponent={isFromCache ? cacheNotice : undefined}
       ListEmptyComponent={items ? emptyState : <SkeletonList />}
       ListFooterComponent={
@@ -68,12 +69,3 @@ const SearchResults = ({
 };
 
 export default SearchResults;
-
-const styles = StyleSheet.create({
-  content: {
-    flexGrow: 1,
-    gap: SPACING.md,
-    padding: SPACING.lg,
-    paddingTop: SPACING.xs,
-  },
-});

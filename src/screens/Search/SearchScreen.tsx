@@ -11,6 +11,7 @@ import RowGroup from '../../components/RowGroup';
 import StackScreen from '../../components/StackScreen';
 import {SPACING} from '../../constants/theme';
 import {useDebouncedValue} from '../../hooks/useDebouncedValue';
+import {useScrollContentStyle} from '../../hooks/useScrollContentStyle';
 import type {ScreenProps} from '../../navigation/types';
 import OfflineBanner from '../Common/OfflineBanner';
 import SearchResults from './SearchResults';
@@ -18,6 +19,7 @@ import SearchResults from './SearchResults';
 export const SEARCH_DELAY_MS = 250;
 
 const SearchScreen = ({navigation}: ScreenProps<'Search'>) => {
+  const contentStyle = useScrollContentStyle();
   const [typedText, setTypedText] = useState('');
   const text = useDebouncedValue(typedText.trim(), SEARCH_DELAY_MS);
   return (
@@ -33,7 +35,7 @@ const SearchScreen = ({navigation}: ScreenProps<'Search'>) => {
       {text === '' ? (
         <ScrollView
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}>
+          contentContainerStyle={contentStyle}>
           <OfflineBanner />
           <RowGroup>
             <ListRow
@@ -74,10 +76,4 @@ export default SearchScreen;
 
 const styles = StyleSheet.create({
   field: {paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm},
-  content: {
-    flexGrow: 1,
-    gap: SPACING.md,
-    padding: SPACING.lg,
-    paddingTop: SPACING.xs,
-  },
 });
