@@ -1,6 +1,5 @@
-import {FlashList} from '@shopify/flash-list';
 import {useState} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {FlatList, StyleSheet, View} from 'react-native';
 import ReceiptIllustration from '../../assets/ReceiptIllustration';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
@@ -60,7 +59,7 @@ const NeedsAttentionScreen = ({navigation}: ScreenProps<'NeedsAttention'>) => {
           onChange={setListName}
         />
       </View>
-      <FlashList
+      <FlatList
         key={listName}
         data={bookings}
         keyExtractor={booking => booking.id}
