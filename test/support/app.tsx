@@ -1,5 +1,5 @@
 /** Launches the whole app, with its real store and sagas, on a fake device. */
-import {act, render} from '@testing-library/react-native';
+import {act, render, type RenderOptions} from '@testing-library/react-native';
 import App from '../../App';
 import {createAppStore} from '../../src/store/createAppStore';
 import type {FakeDevice} from './FakeDevice';
@@ -7,7 +7,7 @@ import {createVenue, type VenueOptions} from './venue';
 
 let quitRunningApp: (() => void) | undefined;
 
-const quitApp = () => {
+export const quitApp = () => {
   quitRunningApp?.();
   quitRunningApp = undefined;
 };
@@ -17,17 +17,34 @@ afterEach(quitApp);
 export const advanceTime = (durationMs: number) =>
   act(() => jest.advanceTimersByTimeAsync(durationMs));
 
-/** Launching again on the same `device` is a restart. */
-export const launchApp = async (device: FakeDevice) => {
+/** Quits the running app and starts a new store, which restores the cache without any screen. */
+export const startStore = (device: FakeDevice, options?: RenderOptions) => {
   quitApp();
   const services = device.createServices();
   const store = createAppStore(services);
-  const {unmount} = render(<App services={services} store={store} />);
-  quitRunningApp = () => {
-    unmount();
-    store.stopSagas();
+  quitRunningApp = store.stopSagas;
+
+  const mountApp = async () => {
+    const {unmount} = render(
+      <App services={services} store={store} />,
+      options,
+    );
+    quitRunningApp = () => {
+      unmount();
+      store.stopSagas();
+    };
+    await advanceTime(0);
   };
-  await advanceTime(0);
+  return {store, mountApp};
+};
+
+/** Launching again on the same `device` is a restart. */
+export const launchApp = async (
+  device: FakeDevice,
+  options?: RenderOptions,
+) => {
+  const {store, mountApp} = startStore(device, options);
+  await mountApp();
   return store;
 };
 

@@ -11,7 +11,7 @@ import {advanceTime, launchSignedInApp} from './app';
 import {pressControl} from './interactions';
 import type {VenueOptions} from './venue';
 
-const PHONE_WINDOW = {width: 390, height: 844, scale: 3, fontScale: 1};
+export const PHONE_WINDOW = {width: 390, height: 844, scale: 3, fontScale: 1};
 const SETTLE_MS = 600;
 
 export const selectView = (name: 'Month' | 'Week' | 'Day') =>
