@@ -1,5 +1,5 @@
-/** Counts the mounted sheets and dialogs, for an overlay that no press of the user opens. */
-import {useEffect, useSyncExternalStore} from 'react';
+/** Counts the mounted sheets and dialogs, for changes that must wait until they have closed. */
+import {useEffect, useState, useSyncExternalStore} from 'react';
 
 const listeners = new Set<() => void>();
 let overlayCount = 0;
@@ -23,3 +23,16 @@ export const useOverlayRegistration = (): void => {
 
 export const useHasOpenOverlay = (): boolean =>
   useSyncExternalStore(subscribeToCount, () => overlayCount > 0);
+
+/** Returns `value`, but delays a change while an overlay, which may hold typed text, is open. */
+export const useValueAfterOverlays = <Value>(value: Value): Value => {
+  const [delayedValue, setDelayedValue] = useState(value);
+  const canChange = useSyncExternalStore(
+    subscribeToCount,
+    () => value !== delayedValue && overlayCount === 0,
+  );
+  if (canChange) {
+    setDelayedValue(value);
+  }
+  return delayedValue;
+};

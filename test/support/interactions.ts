@@ -2,7 +2,7 @@ import {fireEvent, screen} from '@testing-library/react-native';
 import {advanceTime} from './app';
 
 /** Longer than the entry or exit of a sheet. */
-const ANIMATION_MS = 300;
+export const ANIMATION_MS = 300;
 
 /** Presses the topmost match, then lets its requests and animations finish. */
 export const pressControl = async (role: string, name: string | RegExp) => {

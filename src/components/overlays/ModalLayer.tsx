@@ -8,6 +8,7 @@ import {
 import {SPACING} from '../../constants/theme';
 import type {Overlay} from '../../hooks/useOverlay';
 import ToastHost from '../ToastHost';
+import {ParentLayerContext, useLayerNesting} from './useLayerNesting';
 
 const ENTER_DURATION_MS = 240;
 const EXIT_DURATION_MS = 180;
@@ -36,13 +37,22 @@ const ModalLayer = ({
 }: ModalLayerProps) => {
   const frame = useSafeAreaFrame();
   const insets = useSafeAreaInsets();
+  const {layer, isPresented} = useLayerNesting(overlay.isVisible);
+
+  // The second press of a double tap on Save lands on the backdrop of the closing sheet.
+  const dismissLayer = (): void => {
+    if (!layer.isClosing) {
+      onDismiss();
+    }
+  };
+
   return (
     <Modal
-      isVisible={overlay.isVisible}
+      isVisible={isPresented}
       onModalShow={onOpened}
       onModalHide={overlay.handleHidden}
-      onBackdropPress={() => onDismiss()}
-      onBackButtonPress={() => onDismiss()}
+      onBackdropPress={dismissLayer}
+      onBackButtonPress={dismissLayer}
       {...ANIMATIONS[position]}
       animationInTiming={ENTER_DURATION_MS}
       animationOutTiming={EXIT_DURATION_MS}
@@ -56,17 +66,17 @@ const ModalLayer = ({
       {/* The library's `avoidKeyboard` does nothing on Android, where edge-to-edge needs it too. */}
       <KeyboardAvoidingView
         behavior="padding"
-        onAccessibilityEscape={() => onDismiss()}
+        onAccessibilityEscape={dismissLayer}
         style={[
           styles.layer,
           styles[position],
-          !overlay.isVisible && styles.closing,
+          layer.isClosing && styles.closing,
           {paddingTop: insets.top + SPACING.md},
         ]}>
-        {children}
+        <ParentLayerContext value={layer}>{children}</ParentLayerContext>
       </KeyboardAvoidingView>
       {/* The modal keeps its children past `onModalHide`, where this host would swallow a toast. */}
-      {overlay.isVisible && <ToastHost position="top" />}
+      {!layer.isClosing && <ToastHost position="top" />}
     </Modal>
   );
 };

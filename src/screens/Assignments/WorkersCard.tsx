@@ -24,7 +24,7 @@ const WorkersCard = ({booking}: WorkersCardProps) => {
   const workers = useAppSelector(selectWorkers).filter(({id}) => id in tasks);
   const canAssign = canManageWorkspace(member) && isActiveBooking(booking);
 
-  if (workers.length === 0 && !canAssign) {
+  if (workers.length === 0 && !canAssign && !isSheetOpen) {
     return null;
   }
   return (
@@ -59,7 +59,7 @@ const WorkersCard = ({booking}: WorkersCardProps) => {
           }
         />
       ))}
-      {canAssign && isSheetOpen && (
+      {isSheetOpen && (
         <AssignWorkersSheet
           booking={booking}
           onClose={() => setIsSheetOpen(false)}

@@ -1,5 +1,6 @@
 import StackScreen from '../../components/StackScreen';
 import type {Booking} from '../../domain/types';
+import {useValueAfterOverlays} from '../../hooks/useOpenOverlays';
 import type {ScreenProps} from '../../navigation/types';
 import {selectBookingById} from '../../store/cache/selectors';
 import {useAppSelector} from '../../store/hooks';
@@ -56,7 +57,12 @@ const BookingDetail = ({booking}: BookingDetailProps) => {
 
 const BookingDetailScreen = ({route}: ScreenProps<'BookingDetail'>) => {
   const {bookingId} = route.params;
-  const booking = useAppSelector(state => selectBookingById(state, bookingId));
+  const cachedBooking = useAppSelector(state =>
+    selectBookingById(state, bookingId),
+  );
+  // A teammate's deletion or a new snapshot can remove the booking under an open sheet.
+  const retainedBooking = useValueAfterOverlays(cachedBooking);
+  const booking = cachedBooking ?? retainedBooking;
   return booking ? (
     <BookingDetail key={bookingId} booking={booking} />
   ) : (

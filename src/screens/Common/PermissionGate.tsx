@@ -5,6 +5,7 @@ import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import StackScreen from '../../components/StackScreen';
 import type {Member} from '../../domain/types';
+import {useValueAfterOverlays} from '../../hooks/useOpenOverlays';
 import {useWorkspace} from '../../hooks/useWorkspace';
 
 type PermissionGateProps = {
@@ -22,7 +23,9 @@ const PermissionGate = ({
 }: PermissionGateProps) => {
   const navigation = useNavigation();
   const {member} = useWorkspace();
-  if (isPermitted(member)) {
+  const isShown = useValueAfterOverlays(isPermitted(member));
+
+  if (isShown) {
     return children;
   }
   return (

@@ -47,14 +47,14 @@ const SpacesScreen = () => {
           </SettingsSection>
         ) : undefined
       }>
-      {canEdit && editor && (
+      {editor && (
         <SpaceSheet
           space={editor.space}
           onOfferTurnaround={setOffer}
           onClose={() => setEditor(null)}
         />
       )}
-      {canEdit && offer && (
+      {offer && (
         <TurnaroundSheet offer={offer} onClose={() => setOffer(null)} />
       )}
     </RowListScreen>

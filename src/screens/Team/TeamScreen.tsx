@@ -67,7 +67,7 @@ const TeamScreen = () => {
           onClose={() => setEditedMember(null)}
         />
       )}
-      {canEdit && inviteSheet && (
+      {inviteSheet && (
         <InviteSheet
           initialInvite={inviteSheet.invite}
           onClose={() => setInviteSheet(null)}
