@@ -1,4 +1,3 @@
-import {ErrorBoundary} from 'react-error-boundary';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {Provider} from 'react-redux';
@@ -6,7 +5,7 @@ import ToastHost from './src/components/ToastHost';
 import RootNavigator from './src/navigation/RootNavigator';
 import {PlatformContext} from './src/platform/PlatformContext';
 import type {PlatformServices} from './src/platform/types';
-import CrashScreen from './src/screens/Common/CrashScreen';
+import CrashBoundary from './src/screens/Common/CrashBoundary';
 import FormatterProvider from './src/screens/Common/FormatterProvider';
 import type {AppStore} from './src/store/createAppStore';
 
@@ -20,11 +19,11 @@ const App = ({services, store}: AppProps) => (
     <SafeAreaProvider>
       <PlatformContext value={services}>
         <Provider store={store}>
-          <ErrorBoundary FallbackComponent={CrashScreen}>
+          <CrashBoundary>
             <FormatterProvider>
               <RootNavigator />
             </FormatterProvider>
-          </ErrorBoundary>
+          </CrashBoundary>
           <ToastHost position="bottom" />
         </Provider>
       </PlatformContext>

@@ -1,8 +1,9 @@
 import axios, {
+  AxiosError,
   isAxiosError,
   type AxiosAdapter,
-  type AxiosError,
   type AxiosInstance,
+  type AxiosResponse,
 } from 'axios';
 import {ApiError} from './errors';
 
@@ -28,6 +29,23 @@ const decodeErrorBody = async ({
   }
 };
 
+/** axios returns a body that is not JSON, such as a proxy's page with status 200, as text. */
+const rejectTextBody = (response: AxiosResponse): AxiosResponse => {
+  const {config, data, request} = response;
+  if (typeof data === 'string' && data !== '') {
+    throw new ApiError(
+      new AxiosError(
+        `The response body of ${config.url} is not JSON`,
+        AxiosError.ERR_BAD_RESPONSE,
+        config,
+        request,
+        response,
+      ),
+    );
+  }
+  return response;
+};
+
 /** Every failed request of the returned client rejects with an `ApiError`. */
 export const createApiClient = ({
   apiUrl,
@@ -43,7 +61,7 @@ export const createApiClient = ({
     config.headers.setAuthorization(token ? `Bearer ${token}` : false);
     return config;
   });
-  client.interceptors.response.use(undefined, async (error: unknown) => {
+  client.interceptors.response.use(rejectTextBody, async (error: unknown) => {
     if (!isAxiosError(error)) {
       throw error;
     }

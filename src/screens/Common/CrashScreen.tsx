@@ -1,14 +1,17 @@
 import type {FallbackProps} from 'react-error-boundary';
-import {View} from 'react-native';
+import {ScrollView} from 'react-native';
+import {SafeAreaView} from 'react-native-safe-area-context';
 import {useDispatch} from 'react-redux';
 import RainCloudIllustration from '../../assets/RainCloudIllustration';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
+import {SPACING} from '../../constants/theme';
 import {createThemedStyles} from '../../hooks/useTheme';
 import {cacheDiscarded} from '../../store/cache/slice';
 import {selectIsOffline} from '../../store/device/selectors';
 import {useAppSelector} from '../../store/hooks';
 import {syncRequested} from '../../store/sync/slice';
+import WorkspaceExits from './WorkspaceExits';
 
 const CrashScreen = ({resetErrorBoundary}: FallbackProps) => {
   const styles = useStyles();
@@ -25,14 +28,17 @@ const CrashScreen = ({resetErrorBoundary}: FallbackProps) => {
   };
 
   return (
-    <View style={styles.screen}>
-      <EmptyState
-        illustration={<RainCloudIllustration />}
-        title="Something went wrong"
-        message="Your saved bookings are safe. Start again to carry on.">
-        <Button label="Start again" onPress={restartApp} />
-      </EmptyState>
-    </View>
+    <SafeAreaView style={styles.screen}>
+      <ScrollView contentContainerStyle={styles.content}>
+        <EmptyState
+          illustration={<RainCloudIllustration />}
+          title="Something went wrong"
+          message="Your saved bookings are safe. Start again to carry on.">
+          <Button label="Start again" onPress={restartApp} />
+        </EmptyState>
+        <WorkspaceExits />
+      </ScrollView>
+    </SafeAreaView>
   );
 };
 
@@ -40,4 +46,5 @@ export default CrashScreen;
 
 const useStyles = createThemedStyles(colors => ({
   screen: {flex: 1, backgroundColor: colors.background},
+  content: {flexGrow: 1, padding: SPACING.lg},
 }));

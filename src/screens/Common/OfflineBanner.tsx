@@ -15,6 +15,8 @@ import {
 import {selectIsOffline} from '../../store/device/selectors';
 import {useAppSelector} from '../../store/hooks';
 
+export const OFFLINE_TEXT = 'Offline, showing saved data';
+
 type OfflineBannerProps = {style?: StyleProp<ViewStyle>};
 
 /** Renders nothing while the server is reachable. */
@@ -41,7 +43,7 @@ const OfflineBanner = ({style}: OfflineBannerProps) => {
       <Icon icon={CloudOff} size={18} color="background" />
       <View style={styles.texts}>
         <AppText variant="label" color="background">
-          Offline, showing saved data
+          {OFFLINE_TEXT}
         </AppText>
         {lastSyncedAt !== null && (
           <AppText variant="detail" color="background">

@@ -5,6 +5,7 @@ import ErrorState from '../../components/ErrorState';
 import SkeletonList from '../../components/SkeletonList';
 import TabHeader from '../../components/TabHeader';
 import {CONTENT_COLUMN, SPACING} from '../../constants/theme';
+import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {useOperation} from '../../hooks/useOperation';
 import {createThemedStyles} from '../../hooks/useTheme';
 import {WorkspaceContext} from '../../hooks/useWorkspace';
@@ -12,10 +13,12 @@ import {
   selectCurrentMember,
   selectWorkspace,
 } from '../../store/cache/selectors';
+import {selectIsOffline} from '../../store/device/selectors';
 import {useAppSelector} from '../../store/hooks';
 import {refreshWorkspace} from '../../store/sync/operations';
 import {selectHasSyncFailed} from '../../store/sync/selectors';
-import SignOutLink from './SignOutLink';
+import {OFFLINE_TEXT} from './OfflineBanner';
+import WorkspaceExits from './WorkspaceExits';
 
 type WorkspaceLoaderProps = {children: ReactNode};
 
@@ -25,11 +28,15 @@ const WorkspaceLoader = ({children}: WorkspaceLoaderProps) => {
   const workspace = useAppSelector(selectWorkspace);
   const member = useAppSelector(selectCurrentMember);
   const hasSyncFailed = useAppSelector(selectHasSyncFailed);
+  const isOffline = useAppSelector(selectIsOffline);
   const refresh = useOperation(refreshWorkspace);
   const activeWorkspace = useMemo(
     () => workspace && member && {workspace, member},
     [workspace, member],
   );
+
+  // Announced here once, since several screens with a banner are mounted at a time.
+  useAnnouncement(activeWorkspace && isOffline ? OFFLINE_TEXT : undefined);
 
   if (activeWorkspace) {
     return (
@@ -47,7 +54,7 @@ const WorkspaceLoader = ({children}: WorkspaceLoaderProps) => {
               onRetry={refresh.run}
               isRetrying={refresh.isRunning}
             />
-            <SignOutLink />
+            <WorkspaceExits />
           </View>
         ) : (
           <SkeletonList rowCount={4} />

@@ -31,9 +31,18 @@ import {
 export const POLL_INTERVAL_MS = 30_000;
 export const OFFLINE_POLL_INTERVAL_MS = 5_000;
 
+/** Returns whether `read` succeeded. A defect is a failure too, so that the screens report it. */
+function* runRead(read: Saga): Saga<boolean> {
+  try {
+    return (yield* catchApiError(read)).ok;
+  } catch (error) {
+    console.error('Failed to apply a sync response', error);
+    return false;
+  }
+}
+
 function* syncWorkspace(): Saga {
-  const result = yield* catchApiError(loadChangesOrSnapshot());
-  if (result.ok) {
+  if (yield* runRead(loadChangesOrSnapshot())) {
     yield* put(syncSucceeded(Date.now()));
   } else {
     yield* put(syncFailed());
@@ -91,7 +100,7 @@ function* runWorkspaceSync(workspaceId: string | null): Saga {
       .flatMap(request => request.payload);
     // The month that was requested last is the one on screen.
     for (const month of uniq(months.reverse())) {
-      if (!(yield* catchApiError(loadMonth(month))).ok) {
+      if (!(yield* runRead(loadMonth(month)))) {
         yield* put(monthFailed(month));
       }
     }
