@@ -1,22 +1,27 @@
-import {AccessibilityInfo} from 'react-native';
-import Toast from 'react-native-toast-message';
+import {AccessibilityInfo, Keyboard} from 'react-native';
+import Toast, {type ToastShowParams} from 'react-native-toast-message';
 
 const SHORT_DURATION_MS = 3000;
 const LONG_DURATION_MS = 6000;
 
 export type ToastAction = {label: string; onPress: () => void};
 
-export const showToast = (message: string, action?: ToastAction): void => {
+const presentToast = (message: string, params: ToastShowParams): void => {
   AccessibilityInfo.announceForAccessibility(message);
   Toast.show({
-    type: 'success',
+    ...params,
     text1: message,
-    props: {action},
-    visibilityTime: action ? LONG_DURATION_MS : SHORT_DURATION_MS,
+    // The library avoids the keyboard on iOS only, and Android's would cover a toast at the bottom.
+    position: Keyboard.isVisible() ? 'top' : undefined,
   });
 };
 
-export const showErrorToast = (message: string): void => {
-  AccessibilityInfo.announceForAccessibility(message);
-  Toast.show({type: 'error', text1: message, visibilityTime: LONG_DURATION_MS});
-};
+export const showToast = (message: string, action?: ToastAction): void =>
+  presentToast(message, {
+    type: 'success',
+    props: {action},
+    visibilityTime: action ? LONG_DURATION_MS : SHORT_DURATION_MS,
+  });
+
+export const showErrorToast = (message: string): void =>
+  presentToast(message, {type: 'error', visibilityTime: LONG_DURATION_MS});

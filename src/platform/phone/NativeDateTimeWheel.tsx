@@ -30,7 +30,7 @@ const NativeDateTimeWheel = ({
   return mode === 'date' ? (
     <DatePicker
       mode="date"
-      aria-label={label}
+      accessibilityLabel={label}
       theme={theme}
       locale={isMonthBeforeDay(locale) ? 'en-US' : 'en-GB'}
       minimumDate={toDeviceDate(MIN_DATE)}
@@ -41,7 +41,7 @@ const NativeDateTimeWheel = ({
   ) : (
     <DatePicker
       mode="time"
-      aria-label={label}
+      accessibilityLabel={label}
       theme={theme}
       locale={locale.uses24HourClock ? 'en-GB' : 'en-US'}
       is24hourSource="locale"

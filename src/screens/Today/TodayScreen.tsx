@@ -41,6 +41,8 @@ const TodayScreen = () => {
         <StatusCounts bookings={bookings} />
       </TabHeader>
       <ScrollView
+        // The reminder sheet is a descendant, and would lose its first tap to closing the keyboard.
+        keyboardShouldPersistTaps="handled"
         refreshControl={<SyncRefreshControl />}
         contentContainerStyle={styles.content}>
         <OfflineBanner />
