@@ -48,6 +48,30 @@ describe('sign-in', () => {
     expect(screen.getByLabelText('Email')).toHaveDisplayValue('jo@example.com');
   });
 
+  test('shows the server’s refusal of the email beside the field', async () => {
+    server.failNextRequest(
+      /auth\/code/,
+      new HttpError(422, 'validation_failed', {
+        fieldErrors: [{field: 'email', message: 'reserved domain'}],
+      }),
+    );
+
+    await requestCode('jo@example.test');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/can’t be used/);
+  });
+
+  test('retries a failed profile request without the used code', async () => {
+    await requestCode();
+    server.failNextRequest(/GET \/me/, 'lostResponse');
+    await typeText('6-digit code', DEV_CODE);
+
+    await pressButton('Try again');
+
+    expect(screen.getByText('What’s your name?')).toBeOnTheScreen();
+    expect(server.countRequests(/auth\/verify/)).toBe(1);
+  });
+
   test('explains a wrong code and clears the field', async () => {
     await requestCode();
 
@@ -112,6 +136,24 @@ describe('Create Workspace', () => {
       timeZone: 'Europe/London',
       currency: 'GBP',
     });
+  });
+
+  test.each([
+    ['unchanged', 'Sunny Hall'],
+    ['changed', 'Sunnier Hall'],
+  ])('a retry of the %s form leaves one workspace', async (_case, name) => {
+    await openCreateWorkspace();
+    await typeText('Business name', 'Sunny Hall');
+    await typeText('Space name', 'Main');
+    server.failNextRequest(/POST \/workspaces/, 'lostResponse');
+    await pressButton('Create workspace');
+
+    await typeText('Business name', name);
+    await pressButton('Create workspace');
+
+    expect(server.database.workspaces.map(({details}) => details.name)).toEqual(
+      [name],
+    );
   });
 
   test('requires a named space', async () => {

@@ -3,7 +3,11 @@ import {v4 as generateUuid} from 'uuid';
 import {DEV_CODE} from '../../dev/testLogins';
 import type {ReminderResponse} from '../../src/api/schema';
 import type {AppStore} from '../../src/store/createAppStore';
-import {requestSignInCode, signIn} from '../../src/store/session/operations';
+import {
+  requestSignInCode,
+  signIn,
+  verifySignInCode,
+} from '../../src/store/session/operations';
 import {launchApp} from './app';
 import {USER_ID, WORKSPACE_ID} from './factories';
 import type {FakeDevice} from './FakeDevice';
@@ -63,5 +67,7 @@ export const setConnected = (device: FakeDevice, isConnected: boolean) =>
 export const signInAs = (store: AppStore, email: string) =>
   act(async () => {
     await store.runSaga(() => requestSignInCode(email));
-    await store.runSaga(() => signIn({email, code: DEV_CODE}));
+    await store.runSaga(function* () {
+      yield* signIn(yield* verifySignInCode({email, code: DEV_CODE}));
+    });
   });

@@ -19,6 +19,7 @@ router = APIRouter(prefix="/workspaces", tags=["workspaces"], responses=describe
 async def create_workspace(
     body: WorkspaceCreate, user: CurrentUser, session: DatabaseSession, services: AppServices
 ) -> WorkspaceResponse:
+    """A repeat with the same `id` returns the stored workspace."""
     workspace = await service.create_workspace(session, user, body, services.get_current_time())
     return WorkspaceResponse.model_validate(workspace)
 

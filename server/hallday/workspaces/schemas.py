@@ -31,6 +31,9 @@ CurrencyCode = Annotated[Name, AfterValidator(check_currency)]
 
 
 class WorkspaceCreate(RequestModel):
+    """`id` makes a retry safe."""
+
+    id: UUID | None = None
     name: Name
     time_zone: TimeZoneName
     currency: CurrencyCode = "USD"

@@ -24,6 +24,10 @@ from hallday.workspaces.schemas import WorkspaceCreate, WorkspaceUpdate
 async def create_workspace(
     session: AsyncSession, owner: User, fields: WorkspaceCreate, now: datetime
 ) -> Workspace:
+    if fields.id and (stored := await session.get(Workspace, fields.id)):
+        if stored.owner_id != owner.id:
+            raise InvalidFieldError("id", f"id ({fields.id}) is already in use")
+        return stored
     await check_membership_limit(session, owner)
     workspace = Workspace(
         **fields.model_dump(exclude={"spaces"}), owner_id=owner.id, created_at=now

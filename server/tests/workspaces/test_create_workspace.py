@@ -1,3 +1,5 @@
+from uuid import uuid4
+
 import pytest
 
 from tests.support.clients import get_error, get_invalid_fields, read_json
@@ -58,3 +60,22 @@ def test_new_display_name_reaches_the_workspace_through_changes(owner):
 
     [member] = get_changes(owner, revision)["members"]
     assert member["displayName"] == "Jo Osei"
+
+
+def test_repeated_create_returns_the_stored_workspace(client):
+    account = sign_in(client)
+    body = build_workspace_body(id=str(uuid4()))
+    stored = read_json(account.post("/workspaces", json=body))
+
+    repeated = read_json(account.post("/workspaces", json=body | {"name": "Other Hall"}))
+
+    assert repeated == stored
+    assert len(read_json(account.get("/me"))["memberships"]) == 1
+
+
+def test_create_refuses_the_id_of_another_users_workspace(owner, other_owner):
+    body = build_workspace_body(id=owner.workspace_id)
+
+    response = other_owner.account.post("/workspaces", json=body)
+
+    assert get_invalid_fields(response) == ["id"]

@@ -5,11 +5,18 @@ import OptionSheet, {type OptionListProps} from './OptionSheet';
 import PickerField from './PickerField';
 
 export type SelectFieldProps = OptionListProps & {
+  /** Shown for a `value` that is not among `options`. Defaults to `value`. */
+  unlistedText?: string;
   isDisabled?: boolean;
   style?: StyleProp<ViewStyle>;
 };
 
-const SelectField = ({isDisabled, style, ...listProps}: SelectFieldProps) => {
+const SelectField = ({
+  unlistedText,
+  isDisabled,
+  style,
+  ...listProps
+}: SelectFieldProps) => {
   const [isOpen, setIsOpen] = useState(false);
   const {label, options, value} = listProps;
   return (
@@ -17,7 +24,9 @@ const SelectField = ({isDisabled, style, ...listProps}: SelectFieldProps) => {
       <PickerField
         label={label}
         valueText={
-          options.find(option => option.value === value)?.label ?? value
+          options.find(option => option.value === value)?.label ??
+          unlistedText ??
+          value
         }
         icon={ChevronDown}
         isDisabled={isDisabled}

@@ -1,9 +1,6 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import Ban from 'lucide-react-native/icons/ban';
-import {useRef, useState} from 'react';
 import {useController, useForm} from 'react-hook-form';
-import {v4 as generateUuid} from 'uuid';
-import type {BlockCreate} from '../../api/schema';
 import FormTextField from '../../components/fields/FormTextField';
 import Notice from '../../components/Notice';
 import Sheet from '../../components/overlays/Sheet';
@@ -11,6 +8,7 @@ import {describeBlockRule} from '../../domain/calendar/blockSentence';
 import {ALL_SPACES_LABEL} from '../../domain/calendar/segmentLabels';
 import {canManageWorkspace} from '../../domain/permissions';
 import type {LocalDate} from '../../domain/time/localDates';
+import {useCreation} from '../../hooks/useCreation';
 import {useFormatter} from '../../hooks/useFormatter';
 import {useLayoutSize} from '../../hooks/useLayoutSize';
 import {useOperation} from '../../hooks/useOperation';
@@ -37,7 +35,7 @@ const BlockTimeSheet = ({date, onClose}: BlockTimeSheetProps) => {
   const formatter = useFormatter();
   const {isCompact} = useLayoutSize();
   const isPermitted = canManageWorkspace(useWorkspace().member);
-  const creation = useOperation(createBlocks);
+  const creation = useCreation(createBlocks);
   const deletion = useOperation(deleteBlockGroup);
   const {control, formState, handleSubmit} = useForm({
     resolver: zodResolver(blockFormSchema),
@@ -45,9 +43,6 @@ const BlockTimeSheet = ({date, onClose}: BlockTimeSheetProps) => {
   });
   const draftField = useController({control, name: 'draft'}).field;
   const skipField = useController({control, name: 'skipConflicts'}).field;
-  // One id for every attempt, so that a retry after a lost response makes no duplicate.
-  const [groupId] = useState(() => generateUuid());
-  const uncertainAttempts = useRef<BlockCreate[]>([]);
 
   const {rule, errors, conflicts} = useBlockCheck(draftField.value);
   const space = useAppSelector(selectSpaces).find(
@@ -60,8 +55,11 @@ const BlockTimeSheet = ({date, onClose}: BlockTimeSheetProps) => {
     isPermitted && conflicts !== null && (!hasConflicts || isSkipping);
 
   const saveBlocks = handleSubmit(async ({reason}) => {
-    const fields = {...rule, groupId, reason, skipConflicts: isSkipping};
-    const result = await creation.run(fields, uncertainAttempts.current);
+    const result = await creation.save({
+      ...rule,
+      reason,
+      skipConflicts: isSkipping,
+    });
     if (result.ok) {
       overlay.close(() =>
         showToast('Time blocked', {
@@ -69,8 +67,6 @@ const BlockTimeSheet = ({date, onClose}: BlockTimeSheetProps) => {
           onPress: () => deletion.run(result.value[0]),
         }),
       );
-    } else if (!result.error.conflict) {
-      uncertainAttempts.current.push(fields);
     }
   });
 

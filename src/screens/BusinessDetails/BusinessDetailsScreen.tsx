@@ -7,6 +7,7 @@ import {useChangedFields} from '../../hooks/useChangedFields';
 import {useOperation} from '../../hooks/useOperation';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import {updateWorkspace} from '../../store/workspaceDetails/operations';
+import {markRefusedFields} from '../../utils/refusedFields';
 import {showToast} from '../../utils/toast';
 import OfflineBanner from '../Common/OfflineBanner';
 import OnlineButton from '../Common/OnlineButton';
@@ -19,14 +20,17 @@ const BusinessDetailsScreen = () => {
   const {workspace} = useWorkspace();
   const update = useOperation(updateWorkspace);
   const pickChangedFields = useChangedFields();
-  const {control, handleSubmit, reset, formState} = useForm({
+  const form = useForm({
     resolver: zodResolver(businessFormSchema),
     defaultValues: buildBusinessFormValues(workspace),
   });
+  const {control, handleSubmit, reset, formState} = form;
 
   const saveDetails = handleSubmit(async fields => {
     const changes = pickChangedFields(fields, formState.defaultValues ?? {});
-    if ((await update.run(changes)).ok) {
+    const result = await update.run(changes);
+    markRefusedFields(form, result);
+    if (result.ok) {
       reset(fields);
       showToast('Business details saved');
     }

@@ -20,12 +20,12 @@ const RegionSection = ({control}: RegionSectionProps) => {
   const {locale} = usePlatformServices();
   const formatter = useFormatter();
   const today = useAppSelector(selectToday);
-  const timeZone = useController({control, name: 'timeZone'}).field;
-  const currency = useController({control, name: 'currency'}).field;
+  const timeZone = useController({control, name: 'timeZone'});
+  const currency = useController({control, name: 'currency'});
   return (
     <>
       <RegionFields timeZone={timeZone} currency={currency} />
-      {timeZone.value === workspace.timeZone ? (
+      {timeZone.field.value === workspace.timeZone ? (
         <AppText variant="detail" color="textMuted">
           Everyone sees times in this zone, wherever they are.
         </AppText>
@@ -33,17 +33,17 @@ const RegionSection = ({control}: RegionSectionProps) => {
         <Notice
           tone="warning"
           text={describeTimeZoneChange(
-            {from: workspace.timeZone, to: timeZone.value},
+            {from: workspace.timeZone, to: timeZone.field.value},
             today,
             formatter,
           )}
         />
       )}
-      {currency.value !== workspace.currency && (
+      {currency.field.value !== workspace.currency && (
         <Notice
           tone="warning"
           text={describeCurrencyChange(
-            {from: workspace.currency, to: currency.value},
+            {from: workspace.currency, to: currency.field.value},
             locale,
           )}
         />

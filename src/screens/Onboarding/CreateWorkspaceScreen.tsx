@@ -8,22 +8,28 @@ import DiscardGuard from '../../components/overlays/DiscardGuard';
 import SectionHeader from '../../components/SectionHeader';
 import StackScreen from '../../components/StackScreen';
 import {SPACING} from '../../constants/theme';
-import {useOperation} from '../../hooks/useOperation';
+import {useCreation} from '../../hooks/useCreation';
 import {usePlatformServices} from '../../platform/PlatformContext';
-import {createWorkspace} from '../../store/session/operations';
+import {createWorkspace} from '../../store/memberships/operations';
+import {markRefusedFields} from '../../utils/refusedFields';
 import RegionFields from './RegionFields';
 import SpaceListFields from './SpaceListFields';
 import {buildDefaultValues, workspaceFormSchema} from './workspaceForm';
 
 const CreateWorkspaceScreen = () => {
   const {locale} = usePlatformServices();
-  const creation = useOperation(createWorkspace);
-  const {control, handleSubmit, formState} = useForm({
+  const creation = useCreation(createWorkspace);
+  const form = useForm({
     resolver: zodResolver(workspaceFormSchema),
     defaultValues: buildDefaultValues(locale),
   });
-  const timeZone = useController({control, name: 'timeZone'}).field;
-  const currency = useController({control, name: 'currency'}).field;
+  const {control, formState} = form;
+  const timeZone = useController({control, name: 'timeZone'});
+  const currency = useController({control, name: 'currency'});
+
+  const saveWorkspace = form.handleSubmit(async fields =>
+    markRefusedFields(form, await creation.save(fields)),
+  );
 
   return (
     <StackScreen
@@ -31,7 +37,7 @@ const CreateWorkspaceScreen = () => {
       footer={
         <Button
           label="Create workspace"
-          onPress={handleSubmit(values => creation.run(values))}
+          onPress={saveWorkspace}
           isLoading={creation.isRunning}
         />
       }>

@@ -78,7 +78,11 @@ const JoinWorkspaceScreen = ({navigation}: ScreenProps<'JoinWorkspace'>) => {
         <Button label="Try again" onPress={() => submitCode(failure.code)} />
       )}
       {joining.isRunning ? (
-        <ActivityIndicator aria-label="Joining" color={colors.primaryText} />
+        <ActivityIndicator
+          accessible
+          accessibilityLabel="Joining"
+          color={colors.primaryText}
+        />
       ) : (
         <AppText variant="detail" color="textMuted" isCentered>
           No code yet? Ask them to invite you.

@@ -1,5 +1,6 @@
 import {useController} from 'react-hook-form';
 import AppText from '../../components/AppText';
+import FieldError from '../../components/fields/FieldError';
 import FormTextField from '../../components/fields/FormTextField';
 import PhoneField from '../../components/fields/PhoneField';
 import SelectField from '../../components/fields/SelectField';
@@ -22,10 +23,10 @@ const WorkerFields = ({form, isNew}: WorkerFieldsProps) => {
   const {control} = form;
   const members = useAppSelector(selectActiveMembers);
   const phone = useController({control, name: 'phone'});
-  const link = useController({control, name: 'memberId'}).field;
+  const link = useController({control, name: 'memberId'});
 
   const linkMember = (memberId: string): void => {
-    link.onChange(memberId);
+    link.field.onChange(memberId);
     const member = members.find(({id}) => id === memberId);
     if (member && form.getValues('name').trim() === '') {
       form.setValue('name', member.displayName, {shouldValidate: true});
@@ -66,9 +67,11 @@ const WorkerFields = ({form, isNew}: WorkerFieldsProps) => {
             description: email,
           })),
         ]}
-        value={link.value}
+        value={link.field.value}
+        unlistedText="Former member"
         onChange={linkMember}
       />
+      <FieldError text={link.fieldState.error?.message} />
       <AppText variant="detail" color="textMuted">
         A linked team member sees this worker’s events under My assignments.
       </AppText>

@@ -14,6 +14,7 @@ import {
   deleteWorker,
   updateWorker,
 } from '../../store/workers/operations';
+import {markRefusedFields} from '../../utils/refusedFields';
 import {showToast} from '../../utils/toast';
 import OnlineButton from '../Common/OnlineButton';
 import ConfirmedActionRow from '../Settings/ConfirmedActionRow';
@@ -43,6 +44,7 @@ const WorkerSheet = ({worker, onSaved, onClose}: WorkerSheetProps) => {
     const result = await (worker
       ? update.run(workerId, pickChangedFields(fields, worker))
       : creation.run(workerId, fields));
+    markRefusedFields(form, result);
     if (result.ok) {
       onSaved?.(workerId);
       overlay.close(() => showToast(`${fields.name} saved`));

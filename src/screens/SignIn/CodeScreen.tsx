@@ -6,30 +6,38 @@ import CodeField, {type CodeFieldRef} from '../../components/fields/CodeField';
 import {useOperation} from '../../hooks/useOperation';
 import {useTheme} from '../../hooks/useTheme';
 import type {ScreenProps} from '../../navigation/types';
-import {signIn} from '../../store/session/operations';
+import {signIn, verifySignInCode} from '../../store/session/operations';
 import ResendCodeLink from './ResendCodeLink';
 import WelcomeLayout from './WelcomeLayout';
 
-type Failure = {kind: 'wrongCode'} | {kind: 'requestFailed'; code: string};
+type Failure = {kind: 'wrongCode'} | {kind: 'requestFailed'; retry: () => void};
 
 const CodeScreen = ({navigation, route}: ScreenProps<'Code'>) => {
   const {email} = route.params;
   const {colors} = useTheme();
-  const verification = useOperation(signIn, ['invalid_code']);
+  const verification = useOperation(verifySignInCode, ['invalid_code']);
+  const sessionStart = useOperation(signIn);
   const codeFieldRef = useRef<CodeFieldRef>(null);
   const [failure, setFailure] = useState<Failure | null>(null);
+
+  // The code works once, so a retry from here on reuses its token.
+  const startSession = async (token: string): Promise<void> => {
+    setFailure(null);
+    if (!(await sessionStart.run(token)).ok) {
+      setFailure({kind: 'requestFailed', retry: () => startSession(token)});
+    }
+  };
 
   const submitCode = async (code: string): Promise<void> => {
     setFailure(null);
     const result = await verification.run({email, code});
     if (result.ok) {
-      return;
-    }
-    if (result.error.code === 'invalid_code') {
+      await startSession(result.value);
+    } else if (result.error.code === 'invalid_code') {
       codeFieldRef.current?.clear();
       setFailure({kind: 'wrongCode'});
     } else {
-      setFailure({kind: 'requestFailed', code});
+      setFailure({kind: 'requestFailed', retry: () => submitCode(code)});
     }
   };
 
@@ -61,12 +69,13 @@ const CodeScreen = ({navigation, route}: ScreenProps<'Code'>) => {
         }
       />
       {failure?.kind === 'requestFailed' && (
-        <Button label="Try again" onPress={() => submitCode(failure.code)} />
+        <Button label="Try again" onPress={failure.retry} />
       )}
       <ResendCodeLink email={email} onResent={resetEntry} />
-      {verification.isRunning && (
+      {(verification.isRunning || sessionStart.isRunning) && (
         <ActivityIndicator
-          aria-label="Checking the code"
+          accessible
+          accessibilityLabel="Checking the code"
           color={colors.primaryText}
         />
       )}

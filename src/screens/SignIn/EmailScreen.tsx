@@ -11,6 +11,7 @@ import type {ScreenProps} from '../../navigation/types';
 import {useAppSelector} from '../../store/hooks';
 import {requestSignInCode} from '../../store/session/operations';
 import {selectHasSessionExpired} from '../../store/session/selectors';
+import {markRefusedFields} from '../../utils/refusedFields';
 import WelcomeLayout from './WelcomeLayout';
 
 const formSchema = z.object({email: emailSchema});
@@ -18,13 +19,15 @@ const formSchema = z.object({email: emailSchema});
 const EmailScreen = ({navigation}: ScreenProps<'Email'>) => {
   const hasSessionExpired = useAppSelector(selectHasSessionExpired);
   const codeRequest = useOperation(requestSignInCode);
-  const {control, handleSubmit} = useForm({
+  const form = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: {email: ''},
   });
 
-  const submitEmail = handleSubmit(async ({email}) => {
-    if ((await codeRequest.run(email)).ok) {
+  const submitEmail = form.handleSubmit(async ({email}) => {
+    const result = await codeRequest.run(email);
+    markRefusedFields(form, result);
+    if (result.ok) {
       navigation.navigate('Code', {email});
     }
   });
@@ -40,7 +43,7 @@ const EmailScreen = ({navigation}: ScreenProps<'Email'>) => {
         />
       )}
       <FormTextField
-        control={control}
+        control={form.control}
         name="email"
         label="Email"
         inputMode="email"

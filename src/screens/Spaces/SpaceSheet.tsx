@@ -16,6 +16,7 @@ import {
   previewTurnaround,
   updateSpace,
 } from '../../store/spaces/operations';
+import {markRefusedFields} from '../../utils/refusedFields';
 import {showToast} from '../../utils/toast';
 import OnlineButton from '../Common/OnlineButton';
 import ActionRow from '../Settings/ActionRow';
@@ -45,11 +46,11 @@ const SpaceSheet = ({space, onOfferTurnaround, onClose}: SpaceSheetProps) => {
   const update = useOperation(updateSpace);
   const preview = useOperation(previewTurnaround);
   const pickChangedFields = useChangedFields();
-  const {control, handleSubmit, formState} = useForm({
+  const form = useForm({
     resolver: zodResolver(buildSpaceFormSchema(otherSpaces, space)),
     defaultValues: buildSpaceFormValues(otherSpaces, space),
   });
-  const {isDirty, isSubmitting} = formState;
+  const {isDirty, isSubmitting} = form.formState;
   const unsavedReason = isDirty ? 'Save your changes first.' : undefined;
 
   const offerTurnaround = async (noOfferMessage: string): Promise<void> => {
@@ -70,7 +71,7 @@ const SpaceSheet = ({space, onOfferTurnaround, onClose}: SpaceSheetProps) => {
       ? update.run(spaceId, changes)
       : creation.run(spaceId, fields));
     if (!result.ok) {
-      return;
+      return markRefusedFields(form, result);
     }
     const savedMessage = `${fields.name} saved`;
     if ('setupMinutes' in changes || 'cleanupMinutes' in changes) {
@@ -88,11 +89,11 @@ const SpaceSheet = ({space, onOfferTurnaround, onClose}: SpaceSheetProps) => {
       footer={
         <OnlineButton
           label="Save space"
-          onPress={handleSubmit(saveSpace)}
+          onPress={form.handleSubmit(saveSpace)}
           isLoading={isSubmitting}
         />
       }>
-      <SpaceFields control={control} isNew={!space} />
+      <SpaceFields control={form.control} isNew={!space} />
       {space && (
         <RowGroup>
           <ActionRow

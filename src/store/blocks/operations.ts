@@ -1,4 +1,3 @@
-import isEqual from 'lodash/isEqual';
 import {put, select} from 'typed-redux-saga';
 import * as blocksApi from '../../api/blocks';
 import type {BlockCreate} from '../../api/schema';
@@ -27,18 +26,16 @@ function* saveBlocks(fields: BlockCreate): Saga<Block[]> {
   return blocks;
 }
 
-/**
- * Any of `earlierAttempts`, which share `fields.groupId`, may have been saved. The server then
- * returns those blocks unchanged, so they are replaced if the user has changed the form since.
- */
+/** A retry returns the blocks of the first attempt, so they are replaced when `isChanged`. */
 export function* createBlocks(
-  fields: BlockCreate,
-  earlierAttempts: BlockCreate[],
+  groupId: string,
+  fields: Omit<BlockCreate, 'groupId'>,
+  isChanged: boolean,
 ): Saga<Block[]> {
-  const blocks = yield* saveBlocks(fields);
-  if (earlierAttempts.every(attempt => isEqual(attempt, fields))) {
+  const blocks = yield* saveBlocks({...fields, groupId});
+  if (!isChanged) {
     return blocks;
   }
   yield* deleteBlockGroup(blocks[0]);
-  return yield* saveBlocks(fields);
+  return yield* saveBlocks({...fields, groupId});
 }

@@ -1,7 +1,8 @@
-/** The signed-in user joins or gives up workspaces. */
+/** The signed-in user creates, joins or leaves workspaces. */
 import {put} from 'typed-redux-saga';
 import * as invitesApi from '../../api/invites';
 import * as membersApi from '../../api/members';
+import type {WorkspaceCreate} from '../../api/schema';
 import * as usersApi from '../../api/users';
 import * as workspacesApi from '../../api/workspaces';
 import type {Member} from '../../domain/types';
@@ -14,6 +15,23 @@ import {
   workspaceAccessLost,
   workspaceSelected,
 } from '../session/slice';
+
+const NEW_WORKSPACE_REVISION = 1;
+
+/** A retry returns the workspace of the first attempt. When `isChanged`, an unused one is replaced. */
+export function* createWorkspace(
+  id: string,
+  fields: WorkspaceCreate,
+  isChanged: boolean,
+): Saga {
+  const request = {...fields, id};
+  const {revision} = yield* callApi(workspacesApi.createWorkspace, request);
+  if (isChanged && revision === NEW_WORKSPACE_REVISION) {
+    yield* callApi(workspacesApi.deleteWorkspace, id);
+    yield* callApi(workspacesApi.createWorkspace, request);
+  }
+  yield* put(workspaceSelected(id));
+}
 
 export function* joinWorkspace(code: string): Saga<Member> {
   const member = yield* callApi(invitesApi.redeemInvite, {code});

@@ -1,23 +1,24 @@
 import {put, select} from 'typed-redux-saga';
 import * as authApi from '../../api/auth';
-import type {
-  CodeVerification,
-  UserUpdate,
-  WorkspaceCreate,
-} from '../../api/schema';
+import type {CodeVerification, UserUpdate} from '../../api/schema';
 import * as usersApi from '../../api/users';
-import * as workspacesApi from '../../api/workspaces';
 import type {Saga} from '../effects';
 import {callApi, callApiWithToken, catchApiError} from '../requests';
 import {selectToken} from './selectors';
-import {profileReceived, signedIn, signedOut, workspaceSelected} from './slice';
+import {profileReceived, signedIn, signedOut} from './slice';
 
 export function* requestSignInCode(email: string): Saga {
   yield* callApi(authApi.requestCode, {email});
 }
 
-export function* signIn(verification: CodeVerification): Saga {
-  const {token} = yield* callApi(authApi.verifyCode, verification);
+/** Uses up the code, and returns the session token for `signIn`. */
+export function* verifySignInCode(
+  verification: CodeVerification,
+): Saga<string> {
+  return (yield* callApi(authApi.verifyCode, verification)).token;
+}
+
+export function* signIn(token: string): Saga {
   const user = yield* callApiWithToken(token, usersApi.getProfile);
   yield* put(signedIn({token, user}));
 }
@@ -31,9 +32,4 @@ export function* signOut(): Saga {
 
 export function* updateProfile(changes: UserUpdate): Saga {
   yield* put(profileReceived(yield* callApi(usersApi.updateProfile, changes)));
-}
-
-export function* createWorkspace(fields: WorkspaceCreate): Saga {
-  const workspace = yield* callApi(workspacesApi.createWorkspace, fields);
-  yield* put(workspaceSelected(workspace.id));
 }

@@ -7,13 +7,21 @@ import {defineRoute, requireAccount} from '../routing';
 export const WORKSPACE_ROUTES = [
   defineRoute<WorkspaceCreate>('POST /workspaces', request => {
     const {id: userId, displayName, email} = requireAccount(request);
-    const {spaces, ...details} = request.body;
-    const workspace = new FakeWorkspace(
-      buildWorkspace({...details, id: generateUuid(), ownerId: userId}),
+    const {id = null, spaces, ...details} = request.body;
+    const stored = request.database.workspaces.find(
+      workspace => workspace.details.id === id,
     );
-    workspace.saveRow(
-      'members',
+    if (stored) {
+      return stored.details;
+    }
+    const workspace = new FakeWorkspace(
+      buildWorkspace({...details, id: id ?? generateUuid(), ownerId: userId}),
+    );
+    const {id: workspaceId, revision} = workspace.details;
+    workspace.tables.members = [
       buildMember({
+        workspaceId,
+        revision,
         userId,
         displayName,
         email,
@@ -21,16 +29,21 @@ export const WORKSPACE_ROUTES = [
         canBook: true,
         canEditPayments: true,
       }),
-    );
-    spaces.forEach(
+    ];
+    workspace.tables.spaces = spaces.map(
       (
         {name, capacity = null, setupMinutes = 0, cleanupMinutes = 0},
         sortIndex,
       ) =>
-        workspace.saveRow(
-          'spaces',
-          buildSpace({name, capacity, setupMinutes, cleanupMinutes, sortIndex}),
-        ),
+        buildSpace({
+          workspaceId,
+          revision,
+          name,
+          capacity,
+          setupMinutes,
+          cleanupMinutes,
+          sortIndex,
+        }),
     );
     request.database.workspaces.push(workspace);
     return workspace.details;
