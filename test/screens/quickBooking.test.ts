@@ -38,6 +38,18 @@ describe('entry', () => {
     ).toBeOnTheScreen();
   });
 
+  test('opens the saved booking from the toast', async () => {
+    await openFilledForm();
+    await pickValue('Date', '2028-12-16');
+    await pressButton('Save booking');
+
+    await pressButton('Open');
+
+    expect(
+      screen.getByRole('heading', {name: 'Sofia Marín'}),
+    ).toBeOnTheScreen();
+  });
+
   test('preselects another space when the first is taken', async () => {
     await openFilledForm({bookings: [buildBooking()]});
 

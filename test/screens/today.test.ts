@@ -33,6 +33,20 @@ test('lists the active bookings of the day by start time', async () => {
   ]);
 });
 
+test('lists the workspace’s date when the device is on another date', async () => {
+  // 13 June 00:30 in the device's zone, America/New_York.
+  jest.setSystemTime(Date.parse('2027-06-13T04:30:00Z'));
+
+  await launchSignedInApp({
+    workspace: {timeZone: 'America/Chicago'},
+    bookings: [buildBooking(buildTimes('01:00', '03:00', '2027-06-13'))],
+  });
+
+  expect(listCardLabels()).toEqual([
+    'Priya Nair, Main, Sat 12 Jun, 20:00–22:00, 30 guests, Pending, Unpaid',
+  ]);
+});
+
 test('counts confirmed and pending bookings', async () => {
   await launchSignedInApp({
     bookings: [buildBooking(), buildBooking(buildTimes('17:00', '19:00'))],

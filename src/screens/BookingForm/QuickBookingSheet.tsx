@@ -1,3 +1,4 @@
+import {StackActions, useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useWatch} from 'react-hook-form';
 import {Keyboard} from 'react-native';
@@ -23,6 +24,7 @@ type QuickBookingSheetProps = {
 };
 
 const QuickBookingSheet = ({prefill = {}, onClose}: QuickBookingSheetProps) => {
+  const navigation = useNavigation();
   const overlay = useOverlay(onClose);
   const {formatDateTimeRange} = useFormatter();
   const {member} = useWorkspace();
@@ -35,12 +37,16 @@ const QuickBookingSheet = ({prefill = {}, onClose}: QuickBookingSheetProps) => {
     useWatch({control: form.control, name: 'repeat.frequency'}) !== null;
   const [series, setSeries] = useState<SeriesCreate | null>(null);
 
+  const openBooking = ({id}: Booking): void =>
+    navigation.dispatch(StackActions.push('BookingDetail', {bookingId: id}));
+
   const handleSaved = (bookings: Booking[]): void =>
     overlay.close(() =>
       showToast(
         bookings.length === 1
           ? `Booked for ${formatDateTimeRange(parseInterval(bookings[0]))}`
           : `Booked ${bookings.length} dates`,
+        {label: 'Open', onPress: () => openBooking(bookings[0])},
       ),
     );
 
