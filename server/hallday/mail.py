@@ -32,8 +32,9 @@ def build_message(mail: Mail, sender: str) -> EmailMessage:
     message = EmailMessage()
     message["From"] = sender
     message["To"] = mail.recipient
-    # A subject may hold a user's text, and a header must be a single line.
-    message["Subject"] = " ".join(mail.subject.split())
+    # A subject may hold a user's text, and a header must be a single line. "=?" would start an
+    # encoded word, which the email package decodes and then writes with its line breaks.
+    message["Subject"] = " ".join(mail.subject.replace("=?", "= ?").split())
     message["Date"] = formatdate(usegmt=True)
     message["Message-ID"] = make_msgid(domain=parseaddr(sender)[1].rpartition("@")[2])
     message.set_content(mail.body)
