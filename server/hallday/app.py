@@ -1,5 +1,6 @@
 """Assembles the application from the services that an entry point hands in."""
 
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -35,6 +36,8 @@ def create_app(
 
     @asynccontextmanager
     async def manage_lifespan(_app: FastAPI) -> AsyncIterator[dict[str, object]]:
+        # Otherwise each full collection during a large request scans every imported module.
+        gc.freeze()
         async with run_listener(engine) as subscription_registry:
             yield {"subscription_registry": subscription_registry}
         await engine.dispose()
