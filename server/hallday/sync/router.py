@@ -19,5 +19,7 @@ async def get_changes(since: Annotated[int, Query(ge=0)], context: ReadContext) 
 
 @router.get("/snapshot")
 async def get_snapshot(context: ReadContext, services: AppServices) -> SnapshotResponse:
+    # Requests that wait for the semaphore must not hold the pool's connections.
+    await context.session.reset()
     async with services.snapshot_semaphore:
         return await service.load_snapshot(context)

@@ -68,3 +68,20 @@ def test_more_than_1000_changes_require_a_snapshot(owner, database):
     response = owner.get("/changes", params={"since": revision})
 
     assert get_error(response) == (410, "snapshot_required")
+
+
+def test_snapshot_holds_no_connection_while_it_waits_for_the_semaphore(
+    owner, services, monkeypatch
+):
+    connection_counts = []
+    acquire = services.snapshot_semaphore.acquire
+
+    async def record_connection_count():
+        connection_counts.append(services.engine.pool.checkedout())
+        await acquire()
+
+    monkeypatch.setattr(services.snapshot_semaphore, "acquire", record_connection_count)
+
+    owner.get("/snapshot")
+
+    assert connection_counts == [0]
