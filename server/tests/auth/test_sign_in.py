@@ -3,7 +3,7 @@ from functools import partial
 import pytest
 
 from tests.support.clients import UserClient, get_error, read_json
-from tests.support.factories import sign_in
+from tests.support.factories import sign_in_with_code
 from tests.support.processes import run_simultaneously
 
 EMAIL = "jo@example.com"
@@ -25,13 +25,13 @@ def verify_code(client, code=CODE, email=EMAIL):
 
 
 def test_first_sign_in_creates_an_account_without_memberships(client):
-    profile = read_json(sign_in(client, EMAIL).get("/me"))
+    profile = read_json(sign_in_with_code(client, EMAIL).get("/me"))
 
     assert (profile["email"], profile["displayName"], profile["memberships"]) == (EMAIL, "", [])
 
 
 def test_code_response_is_identical_for_known_and_unknown_addresses(client):
-    sign_in(client, EMAIL)
+    sign_in_with_code(client, EMAIL)
 
     responses = [request_code(client, email) for email in (EMAIL, "unknown@example.com")]
 
@@ -87,7 +87,7 @@ def test_new_code_replaces_the_previous_one(client, services):
 
 
 def test_email_letter_case_maps_to_one_account(client):
-    first_account = sign_in(client, "Owner@Example.com")
+    first_account = sign_in_with_code(client, "Owner@Example.com")
     request_code(client, "Owner@Example.com")
 
     token = read_json(verify_code(client, email="owner@example.com"))["token"]

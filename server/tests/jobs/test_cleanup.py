@@ -13,7 +13,7 @@ from tests.support.factories import (
     get_changes,
     get_revision,
     list_june_bookings,
-    sign_in,
+    sign_in_with_code,
 )
 from tests.support.team import create_invite_code
 
@@ -31,7 +31,7 @@ def deleted_booking(owner):
 
 @pytest.fixture
 def expiring_rows(client):
-    sign_in(client)
+    sign_in_with_code(client, "al@example.com")
     client.post("/auth/code", json={"email": "jo@example.com"})
 
 

@@ -40,38 +40,39 @@ def booking_id(owner, database):
     return booking["id"]
 
 
-@pytest.mark.parametrize(
-    ("path", "parameters", "expected_count"),
-    [
-        ("/bookings", JUNE, 1),
-        ("/blocks", JUNE, 1),
-        ("/snapshot", {}, 6),
-        ("/changes", {"since": 1}, 7),
-        ("/bookings/search", {"query": "priya"}, 3),
-        ("/clients", {"query": "priya"}, 3),
-        ("/clients/bookings", {"clientName": "Priya Nair"}, 3),
-        ("/reports", JUNE, 1),
-        ("/due-balances", {"before": JUNE["to"]}, 1),
-        ("/activity", {}, 1),
-        ("/assignments", {}, 3),
-        ("/bookings/{booking_id}/history", {}, 2),
-        ("/bookings/{booking_id}/attachments", {}, 2),
-        ("/exports", {"format": "csv", **JUNE}, 3),
-        ("/reminders", {}, 1),
-        ("/spaces", {}, 1),
-        ("/event-types", {}, 1),
-        ("/workers", {}, 1),
-        ("/members", {}, 1),
-        ("/invites", {}, 1),
-    ],
-)
-def test_list_route_has_a_fixed_statement_count(
-    owner, services, booking_id, path, parameters, expected_count
-):
-    with record_statements(services) as statements:
-        owner.get(path.format(booking_id=booking_id), params=parameters).raise_for_status()
+# The path, its query parameters, and its statements after the access check.
+LIST_ROUTES = [
+    ("/bookings", JUNE, 1),
+    ("/blocks", JUNE, 1),
+    ("/snapshot", {}, 6),
+    ("/changes", {"since": 1}, 7),
+    ("/bookings/search", {"query": "priya"}, 3),
+    ("/clients", {"query": "priya"}, 3),
+    ("/clients/bookings", {"clientName": "Priya Nair"}, 3),
+    ("/reports", JUNE, 1),
+    ("/due-balances", {"before": JUNE["to"]}, 1),
+    ("/activity", {}, 1),
+    ("/assignments", {}, 3),
+    ("/bookings/{booking_id}/history", {}, 2),
+    ("/bookings/{booking_id}/attachments", {}, 2),
+    ("/exports", {"format": "csv", **JUNE}, 3),
+    ("/reminders", {}, 1),
+    ("/spaces", {}, 1),
+    ("/event-types", {}, 1),
+    ("/workers", {}, 1),
+    ("/members", {}, 1),
+    ("/invites", {}, 1),
+]
 
-    assert len(statements) == ACCESS_STATEMENT_COUNT + expected_count
+
+def test_each_list_route_has_a_fixed_statement_count(owner, services, booking_id):
+    counts = {}
+    for path, parameters, _ in LIST_ROUTES:
+        with record_statements(services) as statements:
+            owner.get(path.format(booking_id=booking_id), params=parameters).raise_for_status()
+        counts[path] = len(statements) - ACCESS_STATEMENT_COUNT
+
+    assert counts == {path: expected_count for path, _, expected_count in LIST_ROUTES}
 
 
 def test_poll_without_changes_only_checks_access(owner, services):

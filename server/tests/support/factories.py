@@ -2,6 +2,9 @@
 
 from uuid import uuid4
 
+from hallday.auth.service import get_or_create_user
+from hallday.auth.strategy import SessionTokenStrategy
+from hallday.database import create_session
 from tests.support.clients import MemberClient, UserClient, read_json
 
 JUNE = {"from": "2027-06-01T00:00:00Z", "to": "2027-07-01T00:00:00Z"}
@@ -11,8 +14,19 @@ def build_instant(time, date="2027-06-12"):
     return f"{date}T{time}:00Z"
 
 
+async def create_token(services, email):
+    async with create_session(services.engine) as session, session.begin():
+        user = await get_or_create_user(session, email)
+        return await SessionTokenStrategy(session, services).write_token(user)
+
+
 def sign_in(client, email=None):
+    """Skips the mailed code, whose hashing costs more than most tests."""
     email = email or f"user-{uuid4().hex}@example.com"
+    return UserClient(client, client.portal.call(create_token, client.app.state.services, email))
+
+
+def sign_in_with_code(client, email):
     client.post("/auth/code", json={"email": email}).raise_for_status()
     code = client.app.state.services.mailer.get_last_code()
     verification = read_json(client.post("/auth/verify", json={"email": email, "code": code}))

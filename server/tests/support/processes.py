@@ -2,27 +2,33 @@
 
 import email
 import email.policy
+import multiprocessing
 import os
 import queue
 import socket
-import subprocess
 import sys
 import threading
 from concurrent.futures import ThreadPoolExecutor
 from contextlib import contextmanager
 from dataclasses import dataclass
+from multiprocessing.connection import Connection
 
 import httpx2
+import uvicorn
 from aiosmtpd.controller import Controller
 
 from dev.databases import SERVER_DIRECTORY
 
 REQUEST_TIMEOUT_SECONDS = 90
 
+# Imports take most of a server's start-up, so each server is forked from one that has done them.
+FORK_SERVER = multiprocessing.get_context("forkserver")
+FORK_SERVER.set_forkserver_preload(["hallday.app", "pytest", __name__])
+
 
 @dataclass
 class ServerProcess:
-    process: subprocess.Popen
+    process: multiprocessing.Process
     port: int
     http_client: httpx2.Client
 
@@ -46,19 +52,26 @@ def build_environment(settings, **overrides):
     }
 
 
+def run_uvicorn(app, listener, output, environment):
+    os.chdir(SERVER_DIRECTORY)
+    os.environ.update(environment)
+    for stream in (sys.stdout, sys.stderr):
+        os.dup2(output.fileno(), stream.fileno())
+    uvicorn.main([app, "--fd", str(listener.fileno())])
+
+
 @contextmanager
 def run_server_process(settings, app="tests.support.process_app:app", output=None, **environment):
     """The socket listens before the process starts, so a first request waits for the start-up."""
-    with socket.create_server(("127.0.0.1", 0), backlog=256) as listener:
+    with (
+        socket.create_server(("127.0.0.1", 0), backlog=256) as listener,
+        # Unlike a file, a `Connection` can be passed to the new process.
+        Connection(os.dup((output or sys.__stderr__).fileno())) as output_connection,
+    ):
         port = listener.getsockname()[1]
-        process = subprocess.Popen(
-            [sys.executable, "-m", "uvicorn", app, "--fd", str(listener.fileno())],
-            cwd=SERVER_DIRECTORY,
-            env=build_environment(settings, **environment),
-            pass_fds=[listener.fileno()],
-            stdout=output,
-            stderr=output,
-        )
+        arguments = (app, listener, output_connection, build_environment(settings, **environment))
+        process = FORK_SERVER.Process(target=run_uvicorn, args=arguments)
+        process.start()
     base_url = f"http://127.0.0.1:{port}"
     try:
         with httpx2.Client(base_url=base_url, timeout=REQUEST_TIMEOUT_SECONDS) as http_client:
@@ -66,7 +79,7 @@ def run_server_process(settings, app="tests.support.process_app:app", output=Non
             yield ServerProcess(process, port, http_client)
     finally:
         process.kill()
-        process.wait()
+        process.join()
 
 
 def run_simultaneously(functions):
