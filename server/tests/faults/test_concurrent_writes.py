@@ -5,6 +5,7 @@
 
 import math
 import os
+import threading
 from contextlib import suppress
 from functools import partial
 from random import Random
@@ -33,6 +34,9 @@ WEIGHTED_WRITE_NAMES = [
     "send_attachment_create",
     "send_reminder_create",
 ]
+
+# `sign_in` reads the mailer's last code, which must not be that of another thread.
+SIGN_IN_LOCK = threading.Lock()
 
 SELECT_OVERLAPS = """
     WITH active AS (SELECT * FROM booking WHERE status <> 'cancelled' AND deleted_at IS NULL)
@@ -63,7 +67,8 @@ class ConcurrentWriter(RandomWriter):
         return response
 
     def send_member_join(self):
-        account = UserClient(self.owner.http_client, sign_in(self.sign_in_client).token)
+        with SIGN_IN_LOCK:
+            account = UserClient(self.owner.http_client, sign_in(self.sign_in_client).token)
         self.teammate_accounts.append(account)
         return post_join(account, create_invite_code(self.owner))
 
