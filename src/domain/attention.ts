@@ -1,4 +1,5 @@
 /** The rules of "Needs attention". */
+import memoize from 'lodash/memoize';
 import sumBy from 'lodash/sumBy';
 import {getDueAmount} from './balance';
 import {toThousandths} from './money';
@@ -21,21 +22,31 @@ export type AttentionLists = {
   dueThousandths: number;
 };
 
+/** UTC instants compare as text, which saves parsing every cached booking. */
+const getLimitInstants = memoize(
+  (today: LocalDate, timeZone: string) => {
+    const getDayEndText = (dayOffset: number): string =>
+      serializeInstant(
+        getDayInterval(addLocalDays(today, dayOffset), timeZone).end,
+      );
+    return {
+      todayStart: getDayEndText(-1),
+      startLimit: getDayEndText(ATTENTION_DAYS),
+      creationLimit: getDayEndText(-ATTENTION_DAYS),
+    };
+  },
+  (...parts) => parts.join(' '),
+);
+
 /** Days are whole dates in `timeZone`. An event that is over no longer needs confirming. */
 export const findAttentionLists = (
   bookings: Booking[],
   today: LocalDate,
   timeZone: string,
 ): AttentionLists => {
-  // UTC instants compare as text, which saves parsing every cached booking.
-  const [todayStart, startLimit, creationLimit] = [
-    -1,
-    ATTENTION_DAYS,
-    -ATTENTION_DAYS,
-  ].map(dayOffset =>
-    serializeInstant(
-      getDayInterval(addLocalDays(today, dayOffset), timeZone).end,
-    ),
+  const {todayStart, startLimit, creationLimit} = getLimitInstants(
+    today,
+    timeZone,
   );
   const unconfirmedBookings = bookings.filter(
     ({status, start, end, createdAt}) =>

@@ -1,11 +1,16 @@
-import {createSelector} from '@reduxjs/toolkit';
+import {createSelector, weakMapMemoize} from '@reduxjs/toolkit';
 import sortBy from 'lodash/sortBy';
+import {MAX_BOOKING_DAYS} from '../../constants/limits';
 import type {ScheduledAssignment} from '../../domain/assignments';
 import {isActiveBooking} from '../../domain/conflicts';
-import {listAllRows} from '../cache/monthBuckets';
+import {getDayStart} from '../../domain/time/zonedTime';
+import type {Booking} from '../../domain/types';
+import {listBucketsFrom, type Bucket} from '../cache/monthBuckets';
 import {
   selectBookingBuckets,
   selectCurrentMember,
+  selectTimeZone,
+  selectToday,
   selectWorkers,
 } from '../cache/selectors';
 import {selectNow} from '../device/selectors';
@@ -17,16 +22,28 @@ export const selectLinkedWorkerIds = createSelector(
     workers.filter(({memberId}) => memberId === member?.id).map(({id}) => id),
 );
 
+/** Memoised by month, so that a change reads the bookings of its month only. */
+const listMonthAssignments = weakMapMemoize(
+  (bucket: Bucket<Booking>, workerIds: string[]): ScheduledAssignment[] =>
+    Object.values(bucket)
+      .filter(booking => booking.assignments.length > 0)
+      .flatMap(booking =>
+        booking.assignments
+          .filter(({workerId}) => workerIds.includes(workerId))
+          .map(assignment => ({...assignment, booking})),
+      ),
+);
+
 const selectOwnAssignments = createSelector(
-  [selectBookingBuckets, selectLinkedWorkerIds],
-  (buckets, workerIds): ScheduledAssignment[] =>
+  [selectBookingBuckets, selectLinkedWorkerIds, selectToday, selectTimeZone],
+  (buckets, workerIds, today, timeZone) =>
     workerIds.length === 0
       ? []
-      : listAllRows(buckets).flatMap(booking =>
-          booking.assignments
-            .filter(({workerId}) => workerIds.includes(workerId))
-            .map(assignment => ({...assignment, booking})),
-        ),
+      : listBucketsFrom(
+          buckets,
+          getDayStart(today, timeZone),
+          MAX_BOOKING_DAYS,
+        ).flatMap(bucket => listMonthAssignments(bucket, workerIds)),
 );
 
 /** The signed-in member's assignments on active bookings that have not ended, by start time. */

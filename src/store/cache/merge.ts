@@ -1,6 +1,10 @@
-/** Applies server responses to the cache. Responses may arrive out of order; revisions decide. */
+/**
+ * Applies server responses to a draft of the cache. Responses may arrive out of order; revisions
+ * decide. Lookups read `current(cache)`, since a draft creates a proxy for every bucket it visits.
+ */
+import {current} from '@reduxjs/toolkit';
 import type {ChangesResponse} from '../../api/schema';
-import {findRow, putRow, removeRow, type TimedRow} from './monthBuckets';
+import {addRow, findRow, removeRow, type TimedRow} from './monthBuckets';
 import {MONTH_TABLES, SMALL_TABLES, type CacheState} from './state';
 
 export type ReceivedRows = Partial<
@@ -10,7 +14,7 @@ export type ReceivedRows = Partial<
 type SyncedRow = {id: string; workspaceId: string; revision: number};
 
 /** The revision of the cached row or of its deletion, or 0 for an unknown `id`. */
-export const getKnownRevision = (cache: CacheState, id: string): number =>
+const getKnownRevision = (cache: CacheState, id: string): number =>
   Math.max(
     cache.deletedRevisions[id] ?? 0,
     ...SMALL_TABLES.map(table => cache[table][id]?.revision ?? 0),
@@ -20,13 +24,14 @@ export const getKnownRevision = (cache: CacheState, id: string): number =>
   );
 
 export const mergeRows = (cache: CacheState, received: ReceivedRows): void => {
-  const {workspace} = cache;
+  const previousCache = current(cache);
+  const {workspace} = previousCache;
   if (!workspace) {
     return;
   }
   const isNewer = (row: SyncedRow): boolean =>
     row.workspaceId === workspace.id &&
-    row.revision > getKnownRevision(cache, row.id);
+    row.revision > getKnownRevision(previousCache, row.id);
 
   if (
     received.workspace?.id === workspace.id &&
@@ -42,20 +47,34 @@ export const mergeRows = (cache: CacheState, received: ReceivedRows): void => {
   }
   for (const table of MONTH_TABLES) {
     for (const row of received[table]?.filter(isNewer) ?? []) {
-      putRow<TimedRow>(cache[table], row);
+      removeRow<TimedRow>(
+        cache[table],
+        findRow<TimedRow>(previousCache[table], row.id),
+      );
+      addRow<TimedRow>(cache[table], row);
     }
   }
 };
 
-/** Removes the row unless the cache holds a copy that is newer than `revision`. */
-export const mergeDeletion = (
+/** Keeps a row that is newer than `revision`. Without a `revision`, removes every row of `ids`. */
+export const mergeDeletions = (
   cache: CacheState,
-  id: string,
-  revision: number,
+  ids: string[],
+  revision?: number,
 ): void => {
-  if (getKnownRevision(cache, id) <= revision) {
-    cache.deletedRevisions[id] = revision;
-    SMALL_TABLES.forEach(table => delete cache[table][id]);
-    MONTH_TABLES.forEach(table => removeRow<TimedRow>(cache[table], id));
+  const previousCache = current(cache);
+  for (const id of ids) {
+    const knownRevision = getKnownRevision(previousCache, id);
+    const deletedRevision = revision ?? knownRevision;
+    if (knownRevision <= deletedRevision) {
+      cache.deletedRevisions[id] = deletedRevision;
+      SMALL_TABLES.forEach(table => delete cache[table][id]);
+      MONTH_TABLES.forEach(table =>
+        removeRow<TimedRow>(
+          cache[table],
+          findRow<TimedRow>(previousCache[table], id),
+        ),
+      );
+    }
   }
 };

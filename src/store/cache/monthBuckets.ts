@@ -11,6 +11,7 @@ import {
   areOverlapping,
   parseInterval,
   serializeInstant,
+  type Instant,
   type Interval,
   type IsoInterval,
 } from '../../domain/time/intervals';
@@ -37,25 +38,39 @@ export const findRow = <Row>(
 export const listAllRows = <Row>(buckets: MonthBuckets<Row>): Row[] =>
   Object.values(buckets).flatMap(bucket => Object.values(bucket));
 
-export const removeRow = <Row>(
+/** `row` is the copy that `buckets` holds, whose start names its bucket. */
+export const removeRow = <Row extends TimedRow>(
   buckets: MonthBuckets<Row>,
-  id: string,
+  row: Row | undefined,
 ): void => {
-  for (const bucket of Object.values(buckets)) {
-    if (id in bucket) {
-      delete bucket[id];
-    }
+  if (row) {
+    delete buckets[getMonthKey(row.start)][row.id];
   }
 };
 
-export const putRow = <Row extends TimedRow>(
+export const addRow = <Row extends TimedRow>(
   buckets: MonthBuckets<Row>,
   row: Row,
 ): void => {
-  removeRow(buckets, row.id);
   const monthKey = getMonthKey(row.start);
   buckets[monthKey] ??= {};
   buckets[monthKey][row.id] = row;
+};
+
+/** One extra day covers a row that a clock change lengthens. */
+const getFirstMonthKey = (instant: Instant, maxRowDays: number): string =>
+  getMonthKey(serializeInstant(instant - (maxRowDays + 1) * DAY_MS));
+
+/** The buckets that can hold a row that ends after `instant`. No row is longer than `maxRowDays`. */
+export const listBucketsFrom = <Row>(
+  buckets: MonthBuckets<Row>,
+  instant: Instant,
+  maxRowDays: number,
+): Bucket<Row>[] => {
+  const firstMonthKey = getFirstMonthKey(instant, maxRowDays);
+  return Object.keys(buckets)
+    .filter(monthKey => monthKey >= firstMonthKey)
+    .map(monthKey => buckets[monthKey]);
 };
 
 /** The rows that overlap `interval`, by start time. No row is longer than `maxRowDays`. */
@@ -64,10 +79,7 @@ export const listOverlappingRows = <Row extends TimedRow>(
   interval: Interval,
   maxRowDays: number,
 ): Row[] => {
-  // One extra day covers a row that a clock change lengthens.
-  const firstMonthKey = getMonthKey(
-    serializeInstant(interval.start - (maxRowDays + 1) * DAY_MS),
-  );
+  const firstMonthKey = getFirstMonthKey(interval.start, maxRowDays);
   const lastMonthKey = getMonthKey(serializeInstant(interval.end));
   const rows = Object.keys(buckets)
     .filter(monthKey => firstMonthKey <= monthKey && monthKey <= lastMonthKey)

@@ -8,12 +8,7 @@ import {
 } from '../../domain/time/intervals';
 import type {Schedule} from '../../domain/types';
 import {syncSucceeded} from '../sync/slice';
-import {
-  getKnownRevision,
-  mergeDeletion,
-  mergeRows,
-  type ReceivedRows,
-} from './merge';
+import {mergeDeletions, mergeRows, type ReceivedRows} from './merge';
 import {groupByMonth} from './monthBuckets';
 import {EMPTY_CACHE, type CacheState} from './state';
 
@@ -40,9 +35,7 @@ export const cacheSlice = createSlice({
     }),
     changesReceived(cache, {payload}: PayloadAction<ChangesResponse>) {
       mergeRows(cache, payload);
-      payload.deletedIds.forEach(id =>
-        mergeDeletion(cache, id, payload.revision),
-      );
+      mergeDeletions(cache, payload.deletedIds, payload.revision);
       cache.revision = payload.revision;
     },
     intervalReceived(
@@ -61,9 +54,7 @@ export const cacheSlice = createSlice({
     },
     /** Ids of rows that this device has deleted on the server. */
     rowsDeleted(cache, action: PayloadAction<string[]>) {
-      action.payload.forEach(id =>
-        mergeDeletion(cache, id, getKnownRevision(cache, id)),
-      );
+      mergeDeletions(cache, action.payload);
     },
   },
   extraReducers: builder => {
