@@ -59,18 +59,22 @@ const toMinuteRange = (
   };
 };
 
-export const listSegments = (
-  {bookings, blocks}: Schedule,
+export const splitSchedule = ({bookings, blocks}: Schedule): TimedItem[] => [
+  ...blocks.map((item): TimedItem => ({
+    kind: 'block',
+    item,
+    interval: parseInterval(item),
+  })),
+  ...bookings.flatMap(splitBooking),
+];
+
+export const clipItemsToDate = (
+  items: TimedItem[],
   date: LocalDate,
   timeZone: string,
 ): Segment[] => {
   const day = getDayInterval(date, timeZone);
-  const blockItems = blocks.map((item): TimedItem => ({
-    kind: 'block',
-    item,
-    interval: parseInterval(item),
-  }));
-  return [...blockItems, ...bookings.flatMap(splitBooking)]
+  return items
     .filter(({interval}) => areOverlapping(interval, day))
     .map(item => ({
       ...item,
@@ -79,3 +83,9 @@ export const listSegments = (
       endsLater: item.interval.end > day.end,
     }));
 };
+
+export const listSegments = (
+  schedule: Schedule,
+  date: LocalDate,
+  timeZone: string,
+): Segment[] => clipItemsToDate(splitSchedule(schedule), date, timeZone);

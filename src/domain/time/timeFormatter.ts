@@ -1,4 +1,5 @@
 import {format} from 'date-fns/format';
+import memoize from 'lodash/memoize';
 import {isMonthBeforeDay, type DeviceLocale} from '../locale';
 import {containsInterval, type Instant, type Interval} from './intervals';
 import {
@@ -20,6 +21,13 @@ const RELATIVE_DAY_NAMES: Record<number, string | undefined> = {
   0: 'Today',
   1: 'Tomorrow',
 };
+
+/** Cached, since the label of every booking on a calendar names its date. */
+const applyDatePattern = memoize(
+  (date: LocalDate, pattern: string): string =>
+    format(toDeviceDate(date), pattern),
+  (...parts) => parts.join(' '),
+);
 
 type DateStyle = keyof typeof DATE_PATTERNS;
 
@@ -56,8 +64,8 @@ export const createTimeFormatter = (
     style = 'medium',
     withYear = date.slice(0, 4) !== today.slice(0, 4),
   ) =>
-    format(
-      toDeviceDate(date),
+    applyDatePattern(
+      date,
       DATE_PATTERNS[style][dateOrder] + (withYear ? yearPattern : ''),
     );
 

@@ -94,8 +94,17 @@ export const isSkippedTime = (
   return instant + getOffset(instant, timeZone) !== toWallMs(wallTime);
 };
 
-export const getDayStart = (date: LocalDate, timeZone: string): Instant =>
-  toInstant({date, time: '00:00'}, timeZone);
+export const getDayStart = memoize(
+  (date: LocalDate, timeZone: string): Instant =>
+    toInstant({date, time: '00:00'}, timeZone),
+  buildCacheKey,
+);
+
+const getDayEnd = memoize(
+  (date: LocalDate, timeZone: string): Instant =>
+    getDayStart(addLocalDays(date, 1), timeZone),
+  buildCacheKey,
+);
 
 /** From the start of `firstDate` to the end of `lastDate`. */
 export const getDateRangeInterval = (
@@ -104,7 +113,7 @@ export const getDateRangeInterval = (
   timeZone: string,
 ): Interval => ({
   start: getDayStart(firstDate, timeZone),
-  end: getDayStart(addLocalDays(lastDate, 1), timeZone),
+  end: getDayEnd(lastDate, timeZone),
 });
 
 export const getDayInterval = (date: LocalDate, timeZone: string): Interval =>

@@ -1,3 +1,5 @@
+import isEqual from 'lodash/isEqual';
+import {memo} from 'react';
 import {View} from 'react-native';
 import AppText from '../../components/AppText';
 import {SPACING, TYPOGRAPHY} from '../../constants/theme';
@@ -104,7 +106,8 @@ const WeekSegment = ({outerName, ...props}: WeekSegmentProps) => {
   );
 };
 
-export default WeekSegment;
+// Week renders again once its height is known, which moves no bar of a week that scrolls.
+export default memo(WeekSegment, isEqual);
 
 const useStyles = createThemedStyles(colors => ({
   body: {

@@ -1,10 +1,10 @@
 import sumBy from 'lodash/sumBy';
 import Moon from 'lucide-react-native/icons/moon';
-import {useState} from 'react';
+import {useMemo, useState} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import Icon from '../../components/Icon';
 import {listDates} from '../../domain/calendar/periods';
-import {listSegments} from '../../domain/calendar/segments';
+import {clipItemsToDate, splitSchedule} from '../../domain/calendar/segments';
 import {getTimeAxis} from '../../domain/calendar/timeAxis';
 import {useLayoutSize} from '../../hooks/useLayoutSize';
 import {useWorkspace} from '../../hooks/useWorkspace';
@@ -27,9 +27,10 @@ const WeekView = ({
   const {width} = useWindowDimensions();
   const [viewportHeight, setViewportHeight] = useState(0);
   const {spaces, hiddenBookingCount} = schedule;
+  const items = useMemo(() => splitSchedule(schedule), [schedule]);
   const days = listDates(period).map(date => ({
     date,
-    segments: listSegments(schedule, date, workspace.timeZone),
+    segments: clipItemsToDate(items, date, workspace.timeZone),
   }));
   const weekSegments = days.flatMap(day => day.segments);
   const metrics = getWeekMetrics(
