@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import {shallowEqual} from 'react-redux';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import SectionHeader from '../../components/SectionHeader';
@@ -16,7 +17,7 @@ const SHOWN_ASSIGNMENT_COUNT = 2;
 const TodayAssignments = () => {
   const navigation = useNavigation();
   const isLinked = useAppSelector(selectLinkedWorkerIds).length > 0;
-  const assignments = useAppSelector(selectUpcomingAssignments);
+  const assignments = useAppSelector(selectUpcomingAssignments, shallowEqual);
 
   if (!isLinked) {
     return null;

@@ -7,12 +7,9 @@ import {clampDate, type Period} from '../../domain/calendar/periods';
 import {getConflictSearchInterval} from '../../domain/conflicts';
 import {getDateRangeInterval} from '../../domain/time/zonedTime';
 import type {Schedule} from '../../domain/types';
-import {useSchedule} from '../../hooks/useSchedule';
-import {
-  selectSchedule,
-  selectSpaces,
-  selectTimeZone,
-} from '../../store/cache/selectors';
+import {useCachedSchedule} from '../../hooks/useCachedSchedule';
+import {useIntervalLoader} from '../../hooks/useIntervalLoader';
+import {selectSpaces, selectTimeZone} from '../../store/cache/selectors';
 import {selectCalendarFilters} from '../../store/calendar/selectors';
 import {useAppSelector} from '../../store/hooks';
 import type {LoadStatus} from '../../store/sync/selectors';
@@ -36,10 +33,10 @@ export const useCalendarSchedule = ({
       getDateRangeInterval(clampDate(firstDate), clampDate(lastDate), timeZone),
     [firstDate, lastDate, timeZone],
   );
-  const {status, reload} = useSchedule(interval);
+  const {status, reload} = useIntervalLoader(interval);
   // A booking just outside the period can have set-up or clean-up time inside it.
-  const unfilteredSchedule = useAppSelector(state =>
-    selectSchedule(state, getConflictSearchInterval(interval)),
+  const unfilteredSchedule = useCachedSchedule(
+    getConflictSearchInterval(interval),
   );
   const schedule = useMemo(
     () => filterSchedule(unfilteredSchedule, spaces, filters, interval),

@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import {shallowEqual} from 'react-redux';
 import IconTile from '../../components/IconTile';
 import ListRow from '../../components/ListRow';
 import RowGroup from '../../components/RowGroup';
@@ -16,7 +17,10 @@ const formatDueCount = (dueCount: number): string =>
 /** Renders nothing when no booking needs attention. */
 const NeedsAttentionCard = () => {
   const navigation = useNavigation();
-  const {unconfirmedCount, dueCount} = useAppSelector(selectAttentionSummary);
+  const {unconfirmedCount, dueCount} = useAppSelector(
+    selectAttentionSummary,
+    shallowEqual,
+  );
   return (
     unconfirmedCount + dueCount > 0 && (
       <RowGroup>

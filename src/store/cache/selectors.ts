@@ -1,4 +1,5 @@
-import {createSelector} from '@reduxjs/toolkit';
+import {createSelector, lruMemoize} from '@reduxjs/toolkit';
+import isEqual from 'lodash/isEqual';
 import sortBy from 'lodash/sortBy';
 import {MAX_BLOCK_DAYS, MAX_BOOKING_DAYS} from '../../constants/limits';
 import {isActiveBooking} from '../../domain/conflicts';
@@ -29,8 +30,24 @@ const sortByName = <Row extends {name: string}>(
 
 export const selectCache = (state: RootState): CacheState => state.cache;
 
+const haveSameDetails = (
+  first: Workspace | null,
+  second: Workspace | null,
+): boolean =>
+  first === second ||
+  isEqual({...first, revision: 0}, {...second, revision: 0});
+
+const reuseEqualWorkspace = lruMemoize(
+  (workspace: Workspace | null) => workspace,
+  haveSameDetails,
+);
+
+/**
+ * Every write raises the workspace's `revision`. The result ignores that field, or each booking
+ * would render every screen again. Read the revision with `selectRevision`.
+ */
 export const selectWorkspace = (state: RootState): Workspace | null =>
-  state.cache.workspace;
+  reuseEqualWorkspace(state.cache.workspace);
 
 export const selectRevision = (state: RootState): number =>
   state.cache.revision;
