@@ -15,11 +15,6 @@ def post_join(account, code):
     return account.post("/invites/join", json={"code": code})
 
 
-def get_member(viewer, member_id):
-    [member] = [item for item in read_json(viewer.get("/members")) if item["id"] == member_id]
-    return member
-
-
 def remove_member(owner, member):
     owner.delete(f"/members/{member.member_id}").raise_for_status()
 
