@@ -39,7 +39,7 @@ def format_text_property(name: str, text: str) -> str:
 
 
 def format_event(booking: BookingResponse, space_name: str, description: str) -> bytes:
-    """Building and serializing an `icalendar.Event` takes about eight times as long."""
+    """Building and serializing an `icalendar.Event` takes several times as long."""
     lines = [
         "BEGIN:VEVENT",
         f"UID:{booking.id}",

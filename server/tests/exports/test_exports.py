@@ -1,5 +1,6 @@
 import csv
 import io
+from datetime import datetime, time
 
 import pytest
 from icalendar import Calendar
@@ -77,6 +78,15 @@ def test_xlsx_stores_a_formula_as_text(owner):
     assert (cell.value, cell.data_type) == ("=1+1", "s")
 
 
+def test_xlsx_stores_dates_times_and_numbers_as_such(owner):
+    create_booking(owner, totalPrice="1200.50")
+
+    sheet = load_workbook(io.BytesIO(get_export(owner, "xlsx").content)).active
+
+    values = [sheet[reference].value for reference in ("B2", "C2", "I2", "M2")]
+    assert values == [datetime.fromisoformat("2027-06-12"), time(14), 30, 1200.5]
+
+
 def test_ics_keeps_notes_inside_the_description(owner):
     create_booking(owner, notes="Cake\nEND:VEVENT\nBEGIN:VEVENT")
 
@@ -123,6 +133,7 @@ def test_file_name_holds_the_first_and_last_date(owner):
         "'=1+1",
         "'t Hoekje",
         "#N/A",
+        "Amara & Tom </t> ]]>",
         "-",
         NOTES,
         " padded\t\r\nlines\r",
