@@ -1,7 +1,13 @@
 import {existsSync} from 'node:fs';
 import path from 'node:path';
 
-const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+// The headless shell comes first: it starts no browser UI for each test.
+const EXECUTABLE_NAMES = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
 
 export const findChromiumPath = (): string => {
   const directories = process.env.PATH?.split(path.delimiter) ?? [];
