@@ -11,16 +11,24 @@ const NO_BARREL_IMPORTS = {
 };
 const NO_NATIVE_LIBRARIES = {
   regex:
-    '^(react-native-(config|date-picker|linear-gradient|localize|notify-kit|phone-number-input|share)|@react-native-(community/netinfo|documents/picker))|/platform/phone/',
+    '^(react-native-(config|date-picker|linear-gradient|localize|notify-kit|phone-number-input|share)|@react-native-(community/netinfo|documents/picker))|/phone/',
   message: 'Reach native-only libraries through PlatformServices.',
 };
 const NO_FRAMEWORKS = {
-  regex: '^(react|axios|redux|typed-redux|@reduxjs)',
+  regex: '^@?(react|axios|redux|typed-redux)',
   message: 'src/domain holds pure functions.',
 };
 
+const NO_STORE_ACCESS = {
+  regex:
+    '^react-redux$|/hooks/(?!use(Announcement|Formatter|LayoutSize|Overlay|ScrollContentStyle|Theme)$)',
+  allowTypeImports: true,
+  message:
+    'src/components has no store access, so it uses only the hooks that this rule lists.',
+};
+
 const forbidLayers = (...layers) => ({
-  regex: `^(\\.\\./)+(${layers.join('|')})/`,
+  regex: `^(\\./src/|(\\.\\./)+)(${layers.join('|')})/`,
   allowTypeImports: true,
   message:
     'Imports go one way: screens, then store, then api, and any of them to domain.',
@@ -51,9 +59,15 @@ module.exports = [
     forbidLayers('api'),
   ),
   restrictImports(
-    ['src/components/**'],
+    ['src/hooks/**'],
     NO_NATIVE_LIBRARIES,
-    forbidLayers('api', 'store', 'screens'),
+    forbidLayers('api', 'screens', 'navigation'),
+  ),
+  restrictImports(
+    ['src/{assets,components}/**'],
+    NO_NATIVE_LIBRARIES,
+    NO_STORE_ACCESS,
+    forbidLayers('api', 'store', 'screens', 'navigation'),
   ),
   restrictImports(
     ['src/store/**'],
@@ -61,14 +75,17 @@ module.exports = [
     forbidLayers(...UI_LAYERS),
   ),
   restrictImports(
-    ['src/api/**'],
+    ['src/{api,constants,platform,utils}/**'],
     NO_NATIVE_LIBRARIES,
     forbidLayers('store', ...UI_LAYERS),
   ),
   restrictImports(
     ['src/domain/**'],
     NO_FRAMEWORKS,
-    forbidLayers('api', 'store', 'platform', ...UI_LAYERS),
+    forbidLayers('api', 'store', 'platform', 'utils', ...UI_LAYERS),
   ),
-  restrictImports(['src/platform/phone/**'], forbidLayers('store', 'screens')),
+  restrictImports(
+    ['src/platform/phone/**'],
+    forbidLayers('api', 'store', 'screens', 'navigation'),
+  ),
 ];
