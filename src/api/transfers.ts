@@ -3,7 +3,7 @@ import type {UploadFile} from '../domain/files';
 import {readBody, type ApiClient} from './client';
 
 /** Android applies a timeout to the whole request. This allows 20 MiB at 300 kbit/s. */
-export const TRANSFER_TIMEOUT_MS = 10 * 60_000;
+const TRANSFER_TIMEOUT_MS = 10 * 60_000;
 
 export type UploadControls = {
   /** `fraction` runs from 0 to 1. */

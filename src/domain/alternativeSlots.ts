@@ -22,7 +22,7 @@ import type {Schedule, Space, Workspace} from './types';
 
 const SEARCH_RADIUS_DAYS = 7;
 const MAX_TIME_COUNT = 2;
-const MAX_SPACE_COUNT = 3;
+const MAX_OTHER_SPACE_COUNT = 3;
 
 /** 0, 1, -1, 2, -2 and so on. */
 const DAY_OFFSETS = sortBy(
@@ -109,6 +109,6 @@ export const findAlternativeSlots = (
     .map(slot => sliceSlot(slot, durationMinutes, start));
   return [
     ...sortBy(otherTimes.slice(0, MAX_TIME_COUNT), 'start'),
-    ...otherSpaces.slice(0, MAX_SPACE_COUNT),
+    ...otherSpaces.slice(0, MAX_OTHER_SPACE_COUNT),
   ];
 };

@@ -1,4 +1,5 @@
 /** The slot that a new booking opens on when it is copied from an existing one. */
+import {DAYS_PER_WEEK} from './calendar/periods';
 import {findConflict} from './conflicts';
 import {parseInterval, type Interval} from './time/intervals';
 import {
@@ -10,8 +11,6 @@ import {toInstant, toWallTime} from './time/zonedTime';
 import type {Booking, Schedule, Space} from './types';
 
 type SpaceInterval = Interval & {spaceId: string};
-
-const DAYS_PER_WEEK = 7;
 
 /** The same weekday and wall times, in the first week that is after both the booking and today. */
 export const getNextWeekSlot = (

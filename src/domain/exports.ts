@@ -1,4 +1,5 @@
 import type {paths} from '../api/schema';
+import {getYearText, type Period} from './calendar/periods';
 import {
   addLocalDays,
   addLocalMonths,
@@ -12,9 +13,6 @@ const MAX_EXPORT_MONTHS = 13;
 export type ExportFormat =
   paths['/workspaces/{workspaceId}/exports']['get']['parameters']['query']['format'];
 
-/** Both dates are included. */
-export type ExportRange = {firstDate: LocalDate; lastDate: LocalDate};
-
 export const EXPORT_MEDIA_TYPES: Record<ExportFormat, string> = {
   csv: 'text/csv',
   xlsx: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
@@ -24,17 +22,17 @@ export const EXPORT_MEDIA_TYPES: Record<ExportFormat, string> = {
 const buildMonthsRange = (
   firstDate: LocalDate,
   monthCount: number,
-): ExportRange => ({
+): Period => ({
   firstDate,
   lastDate: addLocalDays(addLocalMonths(firstDate, monthCount), -1),
 });
 
-export const getYearRange = (date: LocalDate): ExportRange =>
-  buildMonthsRange(`${date.slice(0, 4)}-01-01`, 12);
+export const getYearRange = (date: LocalDate): Period =>
+  buildMonthsRange(`${getYearText(date)}-01-01`, 12);
 
 export const listRangePresets = (
   today: LocalDate,
-): {label: string; range: ExportRange}[] => [
+): {label: string; range: Period}[] => [
   {label: 'This year', range: getYearRange(today)},
   {label: 'Last year', range: getYearRange(addLocalMonths(today, -12))},
   {label: 'Next 12 months', range: buildMonthsRange(today, 12)},
@@ -49,7 +47,7 @@ export const listRangePresets = (
 export const validateExportRange = ({
   firstDate,
   lastDate,
-}: ExportRange): string | undefined => {
+}: Period): string | undefined => {
   if (lastDate < firstDate) {
     return 'The last date can’t be before the first.';
   }

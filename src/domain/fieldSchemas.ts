@@ -4,6 +4,7 @@ import {
   MAX_GUEST_COUNT,
   MAX_NAME_LENGTH,
   MAX_PHONE_LENGTH,
+  MAX_TURNAROUND_MINUTES,
 } from '../constants/limits';
 import type {DeviceLocale} from './locale';
 import {parseAmountText} from './money';
@@ -37,6 +38,16 @@ export const optionalCapacitySchema = z
   .trim()
   .refine(text => text === '' || isGuestCount(text), GUEST_COUNT_MESSAGE)
   .transform(text => (text === '' ? null : Number(text)));
+
+/** Typed set-up or clean-up minutes. Empty text is 0. */
+export const turnaroundMinutesSchema = z
+  .string()
+  .trim()
+  .refine(
+    text => /^\d*$/.test(text) && Number(text) <= MAX_TURNAROUND_MINUTES,
+    `Enter 0 to ${MAX_TURNAROUND_MINUTES.toLocaleString('en')}`,
+  )
+  .transform(Number);
 
 export const emailSchema = z
   .string()

@@ -17,21 +17,21 @@ const isRefusal = ({status}: ApiError): boolean =>
   status !== null && status >= 400 && status < 500;
 
 /**
- * Runs every attempt of a create with one `id`, so that a retry makes no duplicate. `isChanged`
- * tells `saga` that an earlier attempt with other `fields` may have been saved.
+ * Runs every attempt of a create with one `id`, so that a retry makes no duplicate.
+ * `outdatedAttempts` are the earlier attempts that differ from `fields` and may have been saved.
  */
 export const useCreation = <Fields, Value>(
-  saga: (id: string, fields: Fields, isChanged: boolean) => Saga<Value>,
+  saga: (id: string, fields: Fields, outdatedAttempts: Fields[]) => Saga<Value>,
 ): Creation<Fields, Value> => {
   const operation = useOperation(saga);
   const [id] = useState(() => generateUuid());
   const unconfirmedAttempts = useRef<Fields[]>([]);
 
   const save = async (fields: Fields): Promise<Result<Value>> => {
-    const isChanged = unconfirmedAttempts.current.some(
+    const outdatedAttempts = unconfirmedAttempts.current.filter(
       attempt => !isEqual(attempt, fields),
     );
-    const result = await operation.run(id, fields, isChanged);
+    const result = await operation.run(id, fields, outdatedAttempts);
     if (!result.ok && !isRefusal(result.error)) {
       unconfirmedAttempts.current.push(fields);
     }

@@ -1,11 +1,9 @@
-import ActivityScreen from '../screens/Activity/ActivityScreen';
 import MyAssignmentsScreen from '../screens/Assignments/MyAssignmentsScreen';
 import BookingDetailScreen from '../screens/BookingDetail/BookingDetailScreen';
 import WorkspaceLoader from '../screens/Common/WorkspaceLoader';
 import FreeSlotsScreen from '../screens/FreeSlots/FreeSlotsScreen';
 import NeedsAttentionScreen from '../screens/NeedsAttention/NeedsAttentionScreen';
 import PressedReminderSheet from '../screens/Reminders/PressedReminderSheet';
-import ReportsScreen from '../screens/Reports/ReportsScreen';
 import ClientBookingsScreen from '../screens/Search/ClientBookingsScreen';
 import SearchScreen from '../screens/Search/SearchScreen';
 import {SETTINGS_SCREENS} from './settingsScreens';
@@ -23,8 +21,6 @@ const WorkspaceNavigator = () => (
       <Stack.Screen name="Search" component={SearchScreen} />
       <Stack.Screen name="FreeSlots" component={FreeSlotsScreen} />
       <Stack.Screen name="ClientBookings" component={ClientBookingsScreen} />
-      <Stack.Screen name="Reports" component={ReportsScreen} />
-      <Stack.Screen name="Activity" component={ActivityScreen} />
       {SETTINGS_SCREENS}
     </Stack.Navigator>
     <PressedReminderSheet />

@@ -4,6 +4,7 @@ import {
   canManageWorkspace,
 } from '../domain/permissions';
 import type {Member} from '../domain/types';
+import ActivityScreen from '../screens/Activity/ActivityScreen';
 import BusinessDetailsScreen from '../screens/BusinessDetails/BusinessDetailsScreen';
 import CalendarLinkScreen from '../screens/CalendarLink/CalendarLinkScreen';
 import PermissionGate from '../screens/Common/PermissionGate';
@@ -14,6 +15,7 @@ import CreateWorkspaceScreen from '../screens/Onboarding/CreateWorkspaceScreen';
 import JoinWorkspaceScreen from '../screens/Onboarding/JoinWorkspaceScreen';
 import PersonnelScreen from '../screens/Personnel/PersonnelScreen';
 import ProfileScreen from '../screens/Profile/ProfileScreen';
+import ReportsScreen from '../screens/Reports/ReportsScreen';
 import SpacesScreen from '../screens/Spaces/SpacesScreen';
 import TeamScreen from '../screens/Team/TeamScreen';
 import {Stack} from './stack';
@@ -56,6 +58,16 @@ export const SETTINGS_SCREENS = (
       name="BusinessDetails"
       component={BusinessDetailsScreen}
       layout={createGatedLayout('Business details', canAdministerWorkspace)}
+    />
+    <Stack.Screen
+      name="Reports"
+      component={ReportsScreen}
+      layout={createGatedLayout('Reports', canManageWorkspace)}
+    />
+    <Stack.Screen
+      name="Activity"
+      component={ActivityScreen}
+      layout={createGatedLayout('Activity', canManageWorkspace)}
     />
     <Stack.Screen
       name="Import"

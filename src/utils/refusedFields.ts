@@ -5,7 +5,6 @@ const EMAIL_TEXT = 'That email address can’t be used. Check how it’s spelt.'
 const TEXT_BY_FIELD: Record<string, string | undefined> = {
   email: EMAIL_TEXT,
   clientEmail: EMAIL_TEXT,
-  eventTypeId: 'That event type has been deleted. Choose another, or none.',
   memberId: 'They’re no longer in the team. Choose someone else.',
   timeZone: 'Hallday doesn’t know this time zone. Choose a nearby city.',
   currency: 'Hallday doesn’t know this currency. Choose another.',

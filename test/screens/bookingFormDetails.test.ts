@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {POLL_INTERVAL_MS} from '../../src/store/sync/saga';
 import {advanceTime} from '../support/app';
 import {openFilledForm} from '../support/bookingForm';
 import {buildBooking, buildSpace, buildTimes} from '../support/factories';
@@ -100,4 +101,16 @@ describe('client suggestions', () => {
 
     expect(screen.getByLabelText('Phone')).toHaveDisplayValue('');
   });
+});
+
+test('saves without an event type that a teammate has deleted', async () => {
+  const {workspace} = await openFilledForm();
+  await pressButton('More details');
+  await pressControl('radio', 'Birthday');
+  workspace.deleteRow('eventTypes', workspace.tables.eventTypes[0].id);
+  await advanceTime(POLL_INTERVAL_MS);
+
+  await pressButton('Save booking');
+
+  expect(workspace.tables.bookings[0].eventTypeId).toBeNull();
 });

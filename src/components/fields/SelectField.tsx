@@ -4,7 +4,7 @@ import {View, type StyleProp, type ViewStyle} from 'react-native';
 import OptionSheet, {type OptionListProps} from './OptionSheet';
 import PickerField from './PickerField';
 
-export type SelectFieldProps = OptionListProps & {
+type SelectFieldProps = OptionListProps & {
   /** Shown for a `value` that is not among `options`. Defaults to `value`. */
   unlistedText?: string;
   isDisabled?: boolean;

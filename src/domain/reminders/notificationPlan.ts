@@ -4,7 +4,7 @@ import sortBy from 'lodash/sortBy';
 import type {Instant} from '../time/intervals';
 
 /** iOS keeps at most 64 pending notifications per app. */
-export const MAX_SCHEDULED_COUNT = 50;
+const MAX_SCHEDULED_COUNT = 50;
 
 /** `id` is the reminder's id. */
 export type NotificationTrigger = {id: string; dueAt: Instant};

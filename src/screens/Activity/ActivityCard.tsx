@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {ActivityEntryResponse} from '../../api/schema';
@@ -10,12 +9,13 @@ import {SPACING} from '../../constants/theme';
 import {describeHistoryEntry} from '../../domain/history';
 import {joinDetails} from '../../domain/text';
 import {useHistoryContext} from '../../hooks/useHistoryContext';
+import {useOpenBooking} from '../../hooks/useOpenBooking';
 import UndeleteButton from './UndeleteButton';
 
 type ActivityCardProps = {entry: ActivityEntryResponse};
 
 const ActivityCard = ({entry}: ActivityCardProps) => {
-  const navigation = useNavigation();
+  const openBooking = useOpenBooking();
   const context = useHistoryContext();
   const changeText = describeHistoryEntry(entry, context).join('\n');
   const bookingText = joinDetails(
@@ -29,9 +29,7 @@ const ActivityCard = ({entry}: ActivityCardProps) => {
       <Touchable
         aria-label={[changeText, bookingText, authorText].join(', ')}
         disabled={entry.isDeleted}
-        onPress={() =>
-          navigation.navigate('BookingDetail', {bookingId: entry.bookingId})
-        }
+        onPress={() => openBooking(entry.bookingId)}
         style={styles.row}>
         <Avatar name={entry.memberName} />
         <View style={styles.texts}>

@@ -2,7 +2,6 @@ import groupBy from 'lodash/groupBy';
 import type {ReactElement} from 'react';
 import {SectionList, StyleSheet} from 'react-native';
 import ClipboardIllustration from '../../assets/ClipboardIllustration';
-import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import ErrorState from '../../components/ErrorState';
 import PagingFooter from '../../components/PagingFooter';
@@ -10,20 +9,18 @@ import SectionHeader from '../../components/SectionHeader';
 import SkeletonList from '../../components/SkeletonList';
 import StackScreen from '../../components/StackScreen';
 import {SPACING} from '../../constants/theme';
-import {canManageWorkspace} from '../../domain/permissions';
 import {toWallTime} from '../../domain/time/zonedTime';
 import {useFormatter} from '../../hooks/useFormatter';
 import {usePagedData} from '../../hooks/usePagedData';
 import {useScrollContentStyle} from '../../hooks/useScrollContentStyle';
-import type {ScreenProps} from '../../navigation/types';
 import {loadActivity} from '../../store/activity/operations';
 import {selectTimeZone} from '../../store/cache/selectors';
 import {useAppSelector} from '../../store/hooks';
 import OfflineBanner from '../Common/OfflineBanner';
-import PermissionGate from '../Common/PermissionGate';
+import OpenCalendarButton from '../Common/OpenCalendarButton';
 import ActivityCard from './ActivityCard';
 
-const Activity = ({navigation}: ScreenProps<'Activity'>) => {
+const ActivityScreen = () => {
   const contentStyle = useScrollContentStyle();
   const {formatRelativeDate} = useFormatter();
   const timeZone = useAppSelector(selectTimeZone);
@@ -47,11 +44,7 @@ const Activity = ({navigation}: ScreenProps<'Activity'>) => {
         illustration={<ClipboardIllustration />}
         title="No activity yet"
         message="Every change to a booking shows here, with who made it.">
-        <Button
-          label="Open Calendar"
-          variant="secondary"
-          onPress={() => navigation.popTo('Tabs', {screen: 'Calendar'})}
-        />
+        <OpenCalendarButton />
       </EmptyState>
     );
   };
@@ -84,12 +77,6 @@ const Activity = ({navigation}: ScreenProps<'Activity'>) => {
     </StackScreen>
   );
 };
-
-const ActivityScreen = (props: ScreenProps<'Activity'>) => (
-  <PermissionGate title="Activity" isPermitted={canManageWorkspace}>
-    <Activity {...props} />
-  </PermissionGate>
-);
 
 export default ActivityScreen;
 

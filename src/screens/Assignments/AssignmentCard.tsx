@@ -1,13 +1,10 @@
-import {useNavigation} from '@react-navigation/native';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import Clock from 'lucide-react-native/icons/clock';
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import AppText from '../../components/AppText';
-import Card from '../../components/Card';
 import Tag from '../../components/Tag';
-import Touchable from '../../components/Touchable';
-import {RADIUS, SPACING} from '../../constants/theme';
+import {SPACING} from '../../constants/theme';
 import type {ScheduledAssignment} from '../../domain/assignments';
 import {STATUS_LABELS, describeBooking} from '../../domain/bookingLabels';
 import {formatCount, joinDetails} from '../../domain/text';
@@ -16,11 +13,11 @@ import {getLastDate, toWallTime} from '../../domain/time/zonedTime';
 import {useFormatter} from '../../hooks/useFormatter';
 import {selectSpaceById, selectTimeZone} from '../../store/cache/selectors';
 import {useAppSelector} from '../../store/hooks';
+import BookingCardFrame from '../Common/BookingCardFrame';
 
 type AssignmentCardProps = {assignment: ScheduledAssignment};
 
 const AssignmentCard = ({assignment: {booking, task}}: AssignmentCardProps) => {
-  const navigation = useNavigation();
   const formatter = useFormatter();
   const timeZone = useAppSelector(selectTimeZone);
   const space = useAppSelector(state =>
@@ -31,63 +28,50 @@ const AssignmentCard = ({assignment: {booking, task}}: AssignmentCardProps) => {
   const lastDate = getLastDate(interval, timeZone);
 
   return (
-    <Touchable
-      aria-label={`${task ?? 'Assigned'}: ${describeBooking(booking, space, formatter)}`}
-      onPress={() =>
-        navigation.navigate('BookingDetail', {bookingId: booking.id})
-      }>
-      <Card style={styles.card}>
-        <View style={[styles.spaceBar, {backgroundColor: space?.color}]} />
-        <View style={styles.details}>
-          <View style={styles.heading}>
-            <AppText variant="subheading">
-              {formatter.formatRelativeDate(date)}
-            </AppText>
-            <AppText variant="bodyStrong" isTabular>
-              {formatter.formatTime(interval.start)}–
-              {formatter.formatTime(interval.end)}
-            </AppText>
+    <BookingCardFrame
+      bookingId={booking.id}
+      accessibilityLabel={`${task ?? 'Assigned'}: ${describeBooking(booking, space, formatter)}`}
+      spaceColor={space?.color}>
+      <View style={styles.heading}>
+        <AppText variant="subheading">
+          {formatter.formatRelativeDate(date)}
+        </AppText>
+        <AppText variant="bodyStrong" isTabular>
+          {formatter.formatTime(interval.start)}–
+          {formatter.formatTime(interval.end)}
+        </AppText>
+      </View>
+      <AppText variant="detail" color="textMuted" numberOfLines={2}>
+        {joinDetails(
+          booking.clientName,
+          space?.name,
+          formatCount(booking.guestCount, 'guest'),
+        )}
+      </AppText>
+      {lastDate !== date && (
+        <AppText variant="detail" color="textMuted">
+          Ends on {formatter.formatDate(lastDate)}
+        </AppText>
+      )}
+      <View style={styles.tags}>
+        {task !== null && (
+          <View style={styles.tag}>
+            <Tag label={task} tone="primary" icon={ClipboardCheck} />
           </View>
-          <AppText variant="detail" color="textMuted" numberOfLines={2}>
-            {joinDetails(
-              booking.clientName,
-              space?.name,
-              formatCount(booking.guestCount, 'guest'),
-            )}
-          </AppText>
-          {lastDate !== date && (
-            <AppText variant="detail" color="textMuted">
-              Ends on {formatter.formatDate(lastDate)}
-            </AppText>
-          )}
-          <View style={styles.tags}>
-            {task !== null && (
-              <View style={styles.tag}>
-                <Tag label={task} tone="primary" icon={ClipboardCheck} />
-              </View>
-            )}
-            {booking.status === 'pending' && (
-              <View style={styles.tag}>
-                <Tag
-                  label={STATUS_LABELS.pending}
-                  tone="warning"
-                  icon={Clock}
-                />
-              </View>
-            )}
+        )}
+        {booking.status === 'pending' && (
+          <View style={styles.tag}>
+            <Tag label={STATUS_LABELS.pending} tone="warning" icon={Clock} />
           </View>
-        </View>
-      </Card>
-    </Touchable>
+        )}
+      </View>
+    </BookingCardFrame>
   );
 };
 
 export default memo(AssignmentCard);
 
 const styles = StyleSheet.create({
-  card: {flexDirection: 'row', gap: SPACING.md},
-  spaceBar: {width: 4, borderRadius: RADIUS.pill},
-  details: {flex: 1},
   heading: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,6 +1,5 @@
 import {FlatList, StyleSheet} from 'react-native';
 import ClipboardIllustration from '../../assets/ClipboardIllustration';
-import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import Notice from '../../components/Notice';
 import StackScreen from '../../components/StackScreen';
@@ -8,17 +7,17 @@ import TextButton from '../../components/TextButton';
 import {SPACING} from '../../constants/theme';
 import {useRemoteData} from '../../hooks/useRemoteData';
 import {useScrollContentStyle} from '../../hooks/useScrollContentStyle';
-import type {ScreenProps} from '../../navigation/types';
 import {loadUpcomingAssignments} from '../../store/assignments/operations';
 import {selectUpcomingAssignments} from '../../store/assignments/selectors';
 import {selectIsOffline} from '../../store/device/selectors';
 import {useAppSelector} from '../../store/hooks';
 import OfflineBanner from '../Common/OfflineBanner';
+import OpenCalendarButton from '../Common/OpenCalendarButton';
 import SyncRefreshControl from '../Common/SyncRefreshControl';
 import AssignmentCard from './AssignmentCard';
 
 /** Shows the cached assignments at once; the request adds those beyond the loaded months. */
-const MyAssignmentsScreen = ({navigation}: ScreenProps<'MyAssignments'>) => {
+const MyAssignmentsScreen = () => {
   const contentStyle = useScrollContentStyle();
   const assignments = useAppSelector(selectUpcomingAssignments);
   const isOffline = useAppSelector(selectIsOffline);
@@ -37,11 +36,7 @@ const MyAssignmentsScreen = ({navigation}: ScreenProps<'MyAssignments'>) => {
             illustration={<ClipboardIllustration />}
             title="No upcoming assignments"
             message="When you’re put on an event, it shows here with your task.">
-            <Button
-              label="Open Calendar"
-              variant="secondary"
-              onPress={() => navigation.popTo('Tabs', {screen: 'Calendar'})}
-            />
+            <OpenCalendarButton />
           </EmptyState>
         }
         ListFooterComponent={

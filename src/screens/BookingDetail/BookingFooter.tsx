@@ -1,7 +1,7 @@
-import {StackActions, useNavigation} from '@react-navigation/native';
 import Notice from '../../components/Notice';
 import RowGroup from '../../components/RowGroup';
 import type {Booking} from '../../domain/types';
+import {useOpenBooking} from '../../hooks/useOpenBooking';
 import ConflictRow from '../Common/ConflictRow';
 import NextStepButtons from './NextStepButtons';
 import ReloadNotice from './ReloadNotice';
@@ -11,14 +11,14 @@ type BookingFooterProps = {booking: Booking; actions: BookingActions};
 
 /** The next steps, and the reason why the server refused the last write. */
 const BookingFooter = ({booking, actions}: BookingFooterProps) => {
-  const navigation = useNavigation();
+  const openBooking = useOpenBooking();
   const {isOutdated, conflict, clearError} = actions.writes;
   if (isOutdated) {
     return <ReloadNotice bookingId={booking.id} onReloaded={clearError} />;
   }
-  const openBooking = (bookingId: string): void => {
+  const openConflict = (bookingId: string): void => {
     clearError();
-    navigation.dispatch(StackActions.push('BookingDetail', {bookingId}));
+    openBooking(bookingId);
   };
   return (
     <>
@@ -31,7 +31,7 @@ const BookingFooter = ({booking, actions}: BookingFooterProps) => {
               conflict={conflict}
               onPress={
                 conflict.kind === 'booking'
-                  ? () => openBooking(conflict.item.id)
+                  ? () => openConflict(conflict.item.id)
                   : undefined
               }
             />

@@ -6,9 +6,7 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import {useState} from 'react';
 import IconButton from '../../components/IconButton';
-import ActionMenu, {
-  type MenuAction,
-} from '../../components/overlays/ActionMenu';
+import MenuSheet, {type MenuAction} from '../../components/overlays/MenuSheet';
 import {
   NEXT_STEP_LABELS,
   type BookingAction,
@@ -84,7 +82,7 @@ const BookingMenuButton = ({booking, actions}: BookingMenuButtonProps) => {
           onPress={() => setIsMenuOpen(true)}
         />
         {isMenuOpen && (
-          <ActionMenu
+          <MenuSheet
             title={booking.clientName}
             actions={menuActions}
             onClose={() => setIsMenuOpen(false)}

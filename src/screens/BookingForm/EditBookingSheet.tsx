@@ -12,6 +12,7 @@ import {useOverlay} from '../../hooks/useOverlay';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import {updateBooking} from '../../store/bookings/operations';
 import {updateFollowing} from '../../store/series/operations';
+import {markRefusedFields} from '../../utils/refusedFields';
 import {showToast} from '../../utils/toast';
 import ReloadNotice from '../BookingDetail/ReloadNotice';
 import FollowingError from './FollowingError';
@@ -64,6 +65,7 @@ const EditBookingSheet = ({booking, onClose}: EditBookingSheetProps) => {
     } else {
       setFailure({error: result.error, slot: slotCheck.slot});
       editor.scrollToTop();
+      markRefusedFields(form, result);
     }
   });
 

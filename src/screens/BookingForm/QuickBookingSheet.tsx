@@ -1,4 +1,3 @@
-import {StackActions, useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useWatch} from 'react-hook-form';
 import {Keyboard} from 'react-native';
@@ -6,15 +5,18 @@ import type {SeriesCreate} from '../../api/schema';
 import {canCreateBooking} from '../../domain/permissions';
 import {parseInterval} from '../../domain/time/intervals';
 import type {Booking} from '../../domain/types';
+import {useCreation} from '../../hooks/useCreation';
 import {useFormatter} from '../../hooks/useFormatter';
+import {useOpenBooking} from '../../hooks/useOpenBooking';
 import {useOverlay} from '../../hooks/useOverlay';
 import {useWorkspace} from '../../hooks/useWorkspace';
+import {createBookings} from '../../store/series/operations';
+import {markRefusedFields} from '../../utils/refusedFields';
 import {showToast} from '../../utils/toast';
 import FormFields from './FormFields';
 import FormSheet from './FormSheet';
 import SaveButton from './SaveButton';
 import SeriesReviewSheet from './SeriesReviewSheet';
-import {useBookingCreation} from './useBookingCreation';
 import {useBookingEditor} from './useBookingEditor';
 import {useInitialValues, type BookingPrefill} from './useInitialValues';
 
@@ -24,11 +26,11 @@ type QuickBookingSheetProps = {
 };
 
 const QuickBookingSheet = ({prefill = {}, onClose}: QuickBookingSheetProps) => {
-  const navigation = useNavigation();
+  const openBooking = useOpenBooking();
   const overlay = useOverlay(onClose);
   const {formatDateTimeRange} = useFormatter();
   const {member} = useWorkspace();
-  const creation = useBookingCreation();
+  const creation = useCreation(createBookings);
   const editor = useBookingEditor(useInitialValues(prefill), {
     isReplaced: ({id, seriesId}) => [id, seriesId].includes(creation.id),
   });
@@ -37,16 +39,13 @@ const QuickBookingSheet = ({prefill = {}, onClose}: QuickBookingSheetProps) => {
     useWatch({control: form.control, name: 'repeat.frequency'}) !== null;
   const [series, setSeries] = useState<SeriesCreate | null>(null);
 
-  const openBooking = ({id}: Booking): void =>
-    navigation.dispatch(StackActions.push('BookingDetail', {bookingId: id}));
-
   const handleSaved = (bookings: Booking[]): void =>
     overlay.close(() =>
       showToast(
         bookings.length === 1
           ? `Booked for ${formatDateTimeRange(parseInterval(bookings[0]))}`
           : `Booked ${bookings.length} dates`,
-        {label: 'Open', onPress: () => openBooking(bookings[0])},
+        {label: 'Open', onPress: () => openBooking(bookings[0].id)},
       ),
     );
 
@@ -58,6 +57,7 @@ const QuickBookingSheet = ({prefill = {}, onClose}: QuickBookingSheetProps) => {
       return;
     }
     const result = await creation.save(fields);
+    markRefusedFields(form, result);
     if (result.ok) {
       handleSaved(result.value);
     } else if (result.error.conflict) {

@@ -12,23 +12,26 @@ import {describeRecurrence, listOccurrences} from '../../domain/recurrence';
 import {formatCount, joinDetails} from '../../domain/text';
 import type {LocalDate} from '../../domain/time/localDates';
 import type {Booking} from '../../domain/types';
+import type {Creation} from '../../hooks/useCreation';
 import {useFormatter} from '../../hooks/useFormatter';
 import {useOverlay} from '../../hooks/useOverlay';
 import {useRemoteData} from '../../hooks/useRemoteData';
 import {selectSpaceById, selectTimeZone} from '../../store/cache/selectors';
 import {useAppSelector} from '../../store/hooks';
-import {previewSeries} from '../../store/series/operations';
+import {
+  previewSeries,
+  type CreationRequest,
+} from '../../store/series/operations';
 import {getErrorText} from '../../utils/errorText';
 import OnlineButton from '../Common/OnlineButton';
 import OccurrenceRow from './OccurrenceRow';
-import type {BookingCreation} from './useBookingCreation';
 
 const ALREADY_SAVED_TEXT =
   'Your earlier try was saved, and someone has changed it since. Find it in the calendar to edit it.';
 
 type SeriesReviewSheetProps = {
   series: SeriesCreate;
-  creation: BookingCreation;
+  creation: Creation<CreationRequest, Booking[]>;
   /** Runs after this sheet has closed. */
   onSaved: (bookings: Booking[]) => void;
   onClose: () => void;

@@ -8,7 +8,8 @@ import FieldRow from '../../components/fields/FieldRow';
 import Notice from '../../components/Notice';
 import {MAX_BOOKING_DAYS} from '../../constants/limits';
 import {SPACING} from '../../constants/theme';
-import {addLocalDays, type WallTime} from '../../domain/time/localDates';
+import {addLocalDays} from '../../domain/time/localDates';
+import {describeSkippedTime} from '../../domain/time/skippedTimeText';
 import {
   changeEndTime,
   moveStart,
@@ -26,19 +27,16 @@ type TimeFieldsProps = {
 
 const TimeFields = ({form: {control}, slotCheck}: TimeFieldsProps) => {
   const {timeError, conflict} = slotCheck;
-  const {formatDate, formatLocalTime} = useFormatter();
+  const formatter = useFormatter();
   const {value: times, onChange} = useController({
     control,
     name: 'times',
   }).field;
   const {start, end} = times;
 
-  const describeSkippedTime = ({date, time}: WallTime): string =>
-    `The clocks go forward on ${formatDate(date)}, so there is no ${formatLocalTime(time)}`;
-
   const errorTexts: Record<WallRangeError, string> = {
-    startSkipped: describeSkippedTime(start),
-    endSkipped: describeSkippedTime(end),
+    startSkipped: describeSkippedTime(start, formatter),
+    endSkipped: describeSkippedTime(end, formatter),
     endNotAfterStart: 'End time must be after the start time',
     tooLong: `A booking can last up to ${MAX_BOOKING_DAYS} days`,
   };
@@ -98,7 +96,7 @@ const TimeFields = ({form: {control}, slotCheck}: TimeFieldsProps) => {
         <Notice
           tone="neutral"
           icon={Moon}
-          text={`Ends ${formatDate(end.date)} at ${formatLocalTime(end.time)}`}
+          text={`Ends ${formatter.formatDate(end.date)} at ${formatter.formatLocalTime(end.time)}`}
         />
       )}
     </>

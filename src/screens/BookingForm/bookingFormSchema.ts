@@ -9,6 +9,7 @@ import {
   guestCountSchema,
   optionalEmailSchema,
   optionalPhoneSchema,
+  turnaroundMinutesSchema,
 } from '../../domain/fieldSchemas';
 import type {DeviceLocale} from '../../domain/locale';
 import {
@@ -19,7 +20,6 @@ import {
   type Frequency,
 } from '../../domain/recurrence';
 import type {WallRange} from '../../domain/time/wallRanges';
-import {turnaroundMinutesSchema} from '../../domain/turnaroundSchema';
 
 const repeatSchema = z.object({
   frequency: z.custom<Frequency | null>(),

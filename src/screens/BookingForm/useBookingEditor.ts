@@ -9,6 +9,8 @@ import {canEditPayments} from '../../domain/permissions';
 import {serializeInterval} from '../../domain/time/intervals';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import {usePlatformServices} from '../../platform/PlatformContext';
+import {selectEventTypes} from '../../store/cache/selectors';
+import {useAppSelector} from '../../store/hooks';
 import {
   buildBookingFormSchema,
   type BookingForm,
@@ -39,6 +41,7 @@ export const useBookingEditor = (
 ): BookingEditor => {
   const {locale} = usePlatformServices();
   const canSetPrice = canEditPayments(useWorkspace().member);
+  const eventTypes = useAppSelector(selectEventTypes);
   const resolver = useMemo(
     () => zodResolver(buildBookingFormSchema(locale, canSetPrice)),
     [locale, canSetPrice],
@@ -52,8 +55,10 @@ export const useBookingEditor = (
     canSetPrice,
     scrollRef,
     scrollToTop: () => scrollRef.current?.scrollTo({y: 0}),
-    toBookingFields: ({totalPrice, ...values}) => ({
+    toBookingFields: ({totalPrice, eventTypeId, ...values}) => ({
       ...omit(values, 'times', 'repeat'),
+      // A teammate may have deleted the chosen type, whose chip is then gone too.
+      eventTypeId: eventTypes.find(({id}) => id === eventTypeId)?.id ?? null,
       ...slotCheck.slot,
       ...serializeInterval(slotCheck.slot),
       ...(canSetPrice && {totalPrice}),

@@ -4,13 +4,13 @@ import {
   getConflictSearchInterval,
   type Slot,
 } from '../../domain/conflicts';
+import {turnaroundMinutesSchema} from '../../domain/fieldSchemas';
 import {parseInterval} from '../../domain/time/intervals';
 import {
   toInterval,
   validateWallRange,
   type WallRangeError,
 } from '../../domain/time/wallRanges';
-import {turnaroundMinutesSchema} from '../../domain/turnaroundSchema';
 import type {Booking, Conflict, Schedule, Space} from '../../domain/types';
 import {useSchedule} from '../../hooks/useSchedule';
 import {selectSpaces, selectTimeZone} from '../../store/cache/selectors';

@@ -1,9 +1,7 @@
-import {useNavigation} from '@react-navigation/native';
 import Ban from 'lucide-react-native/icons/ban';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import Search from 'lucide-react-native/icons/search';
 import {View} from 'react-native';
 import AppText from '../../components/AppText';
 import Icon from '../../components/Icon';
@@ -26,6 +24,7 @@ import {createThemedStyles} from '../../hooks/useTheme';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import {selectToday} from '../../store/cache/selectors';
 import {useAppSelector} from '../../store/hooks';
+import SearchButton from '../Search/SearchButton';
 import {MAX_GRID_FONT_SCALE} from './gridMetrics';
 import type {CalendarControlProps} from './types';
 
@@ -44,7 +43,6 @@ const CalendarHeader = ({
   onOpenSheet,
 }: CalendarControlProps) => {
   const styles = useStyles();
-  const navigation = useNavigation();
   const {member} = useWorkspace();
   const {isCompact, fontScale} = useLayoutSize();
   const today = useAppSelector(selectToday);
@@ -72,12 +70,7 @@ const CalendarHeader = ({
       }
       actions={
         <>
-          <IconButton
-            icon={Search}
-            label="Search"
-            variant="header"
-            onPress={() => navigation.navigate('Search')}
-          />
+          <SearchButton />
           {canManageWorkspace(member) && (
             <Touchable
               aria-label="Block"

@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import {stepPosition} from '../../domain/calendar/periods';
 import {
   findPressedSlot,
@@ -6,6 +5,7 @@ import {
 } from '../../domain/calendar/pressedSlot';
 import {canCreateBooking} from '../../domain/permissions';
 import type {Schedule} from '../../domain/types';
+import {useOpenBooking} from '../../hooks/useOpenBooking';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import {selectIsOffline} from '../../store/device/selectors';
 import {useAppSelector} from '../../store/hooks';
@@ -16,7 +16,7 @@ export const useCalendarActions = (
   {position, onPositionChange, onOpenSheet}: CalendarControlProps,
   unfilteredSchedule: Schedule,
 ): CalendarActions => {
-  const navigation = useNavigation();
+  const openBooking = useOpenBooking();
   const {workspace, member} = useWorkspace();
   const isOffline = useAppSelector(selectIsOffline);
 
@@ -41,7 +41,7 @@ export const useCalendarActions = (
     stepPeriod: direction =>
       onPositionChange(stepPosition(position, direction)),
     openDay: date => onPositionChange({view: 'day', date}),
-    openBooking: bookingId => navigation.navigate('BookingDetail', {bookingId}),
+    openBooking,
     openBlock: (block, date) => onOpenSheet({name: 'blockDetail', block, date}),
     bookSlot: canCreateBooking(member) ? bookSlot : undefined,
   };

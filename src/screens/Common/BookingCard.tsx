@@ -1,13 +1,10 @@
-import {StackActions, useNavigation} from '@react-navigation/native';
 import Users from 'lucide-react-native/icons/users';
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import AppText from '../../components/AppText';
 import BookingTags from '../../components/BookingTags';
-import Card from '../../components/Card';
 import Icon from '../../components/Icon';
-import Touchable from '../../components/Touchable';
-import {RADIUS, SPACING} from '../../constants/theme';
+import {SPACING} from '../../constants/theme';
 import {describeBooking} from '../../domain/bookingLabels';
 import {joinDetails} from '../../domain/text';
 import {parseInterval} from '../../domain/time/intervals';
@@ -21,13 +18,13 @@ import {
   selectTimeZone,
 } from '../../store/cache/selectors';
 import {useAppSelector} from '../../store/hooks';
+import BookingCardFrame from './BookingCardFrame';
 
 type BookingCardProps = {
   booking: Booking;
 };
 
 const BookingCard = ({booking}: BookingCardProps) => {
-  const navigation = useNavigation();
   const formatter = useFormatter();
   const {locale} = usePlatformServices();
   const timeZone = useAppSelector(selectTimeZone);
@@ -43,14 +40,11 @@ const BookingCard = ({booking}: BookingCardProps) => {
   const [firstNotesLine] = booking.notes.trim().split('\n');
 
   return (
-    <Touchable
-      aria-label={describeBooking(booking, space, formatter)}
-      onPress={() =>
-        navigation.dispatch(
-          StackActions.push('BookingDetail', {bookingId: booking.id}),
-        )
-      }>
-      <Card style={styles.card}>
+    <BookingCardFrame
+      bookingId={booking.id}
+      accessibilityLabel={describeBooking(booking, space, formatter)}
+      spaceColor={space?.color}
+      leading={
         <View style={!locale.uses24HourClock && styles.twelveHourTimes}>
           <AppText variant="subheading" isTabular>
             {formatter.formatTime(interval.start)}
@@ -59,51 +53,45 @@ const BookingCard = ({booking}: BookingCardProps) => {
             {formatter.formatTime(interval.end)}
           </AppText>
         </View>
-        <View style={[styles.spaceBar, {backgroundColor: space?.color}]} />
-        <View style={styles.details}>
-          <View style={styles.titleRow}>
-            <AppText
-              variant="bodyStrong"
-              numberOfLines={2}
-              style={styles.clientName}>
-              {booking.clientName}
-            </AppText>
-            <View style={styles.guests}>
-              <Icon icon={Users} size={15} color="textMuted" />
-              <AppText variant="detail" color="textMuted" isTabular>
-                {booking.guestCount}
-              </AppText>
-            </View>
-          </View>
-          <AppText variant="detail" color="textMuted" numberOfLines={2}>
-            {joinDetails(
-              space?.name,
-              eventType?.name,
-              lastDate !== firstDate &&
-                `${formatter.formatDate(firstDate, 'short')} to ${formatter.formatDate(lastDate, 'short')}`,
-            )}
+      }>
+      <View style={styles.titleRow}>
+        <AppText
+          variant="bodyStrong"
+          numberOfLines={2}
+          style={styles.clientName}>
+          {booking.clientName}
+        </AppText>
+        <View style={styles.guests}>
+          <Icon icon={Users} size={15} color="textMuted" />
+          <AppText variant="detail" color="textMuted" isTabular>
+            {booking.guestCount}
           </AppText>
-          {firstNotesLine !== '' && (
-            <AppText variant="detail" numberOfLines={1}>
-              {firstNotesLine}
-            </AppText>
-          )}
-          <View style={styles.tags}>
-            <BookingTags booking={booking} />
-          </View>
         </View>
-      </Card>
-    </Touchable>
+      </View>
+      <AppText variant="detail" color="textMuted" numberOfLines={2}>
+        {joinDetails(
+          space?.name,
+          eventType?.name,
+          lastDate !== firstDate &&
+            `${formatter.formatDate(firstDate, 'short')} to ${formatter.formatDate(lastDate, 'short')}`,
+        )}
+      </AppText>
+      {firstNotesLine !== '' && (
+        <AppText variant="detail" numberOfLines={1}>
+          {firstNotesLine}
+        </AppText>
+      )}
+      <View style={styles.tags}>
+        <BookingTags booking={booking} />
+      </View>
+    </BookingCardFrame>
   );
 };
 
 export default memo(BookingCard);
 
 const styles = StyleSheet.create({
-  card: {flexDirection: 'row', gap: SPACING.md},
   twelveHourTimes: {minWidth: 70},
-  spaceBar: {width: 4, borderRadius: RADIUS.pill},
-  details: {flex: 1},
   titleRow: {flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm},
   clientName: {flex: 1},
   guests: {flexDirection: 'row', alignItems: 'center', gap: SPACING.xs},

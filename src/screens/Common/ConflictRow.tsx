@@ -1,6 +1,7 @@
 import upperFirst from 'lodash/upperFirst';
 import ListRow from '../../components/ListRow';
 import {listTurnaroundTexts} from '../../domain/bookingLabels';
+import {getBlockTitle} from '../../domain/calendar/segmentLabels';
 import {parseInterval} from '../../domain/time/intervals';
 import type {Conflict} from '../../domain/types';
 import {useFormatter} from '../../hooks/useFormatter';
@@ -15,7 +16,7 @@ const ConflictRow = ({conflict: {kind, item}, onPress}: ConflictRowProps) => {
   const timeText = formatter.formatDateTimeRange(parseInterval(item));
   return kind === 'block' ? (
     <ListRow
-      title={item.reason || 'Blocked'}
+      title={getBlockTitle(item)}
       subtitle={timeText}
       onPress={onPress}
     />

@@ -1,11 +1,8 @@
-import {StackActions, useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import AppText from '../../components/AppText';
-import Card from '../../components/Card';
 import Tag from '../../components/Tag';
-import Touchable from '../../components/Touchable';
-import {RADIUS, SPACING} from '../../constants/theme';
+import {SPACING} from '../../constants/theme';
 import {describeUrgency} from '../../domain/attention';
 import {getDueAmount} from '../../domain/balance';
 import {joinDetails} from '../../domain/text';
@@ -18,11 +15,11 @@ import {
   selectToday,
 } from '../../store/cache/selectors';
 import {useAppSelector} from '../../store/hooks';
+import BookingCardFrame from '../Common/BookingCardFrame';
 
 type AttentionRowProps = {booking: Booking; isBalanceShown: boolean};
 
 const AttentionRow = ({booking, isBalanceShown}: AttentionRowProps) => {
-  const navigation = useNavigation();
   const {formatDate, formatLocalTime, formatMoney} = useFormatter();
   const today = useAppSelector(selectToday);
   const timeZone = useAppSelector(selectTimeZone);
@@ -39,39 +36,28 @@ const AttentionRow = ({booking, isBalanceShown}: AttentionRowProps) => {
   const dueText = dueAmount && `${formatMoney(dueAmount)} due`;
 
   return (
-    <Touchable
-      aria-label={[booking.clientName, slotText, urgencyText, dueText]
+    <BookingCardFrame
+      bookingId={booking.id}
+      accessibilityLabel={[booking.clientName, slotText, urgencyText, dueText]
         .filter(Boolean)
         .join(', ')}
-      onPress={() =>
-        navigation.dispatch(
-          StackActions.push('BookingDetail', {bookingId: booking.id}),
-        )
-      }
+      spaceColor={space?.color}
       style={styles.row}>
-      <Card style={styles.card}>
-        <View style={[styles.spaceBar, {backgroundColor: space?.color}]} />
-        <View style={styles.details}>
-          <AppText variant="bodyStrong" numberOfLines={2}>
-            {booking.clientName}
+      <AppText variant="bodyStrong" numberOfLines={2}>
+        {booking.clientName}
+      </AppText>
+      <AppText variant="detail" color="textMuted" numberOfLines={2}>
+        {slotText}
+      </AppText>
+      <View style={styles.reasons}>
+        <Tag label={urgencyText} tone={date < today ? 'danger' : 'warning'} />
+        {dueText !== null && (
+          <AppText variant="subheading" isTabular>
+            {dueText}
           </AppText>
-          <AppText variant="detail" color="textMuted" numberOfLines={2}>
-            {slotText}
-          </AppText>
-          <View style={styles.reasons}>
-            <Tag
-              label={urgencyText}
-              tone={date < today ? 'danger' : 'warning'}
-            />
-            {dueText !== null && (
-              <AppText variant="subheading" isTabular>
-                {dueText}
-              </AppText>
-            )}
-          </View>
-        </View>
-      </Card>
-    </Touchable>
+        )}
+      </View>
+    </BookingCardFrame>
   );
 };
 
@@ -79,9 +65,6 @@ export default memo(AttentionRow);
 
 const styles = StyleSheet.create({
   row: {marginBottom: SPACING.sm},
-  card: {flexDirection: 'row', gap: SPACING.md},
-  spaceBar: {width: 4, borderRadius: RADIUS.pill},
-  details: {flex: 1},
   reasons: {
     flexDirection: 'row',
     flexWrap: 'wrap',

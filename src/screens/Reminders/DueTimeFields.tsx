@@ -7,6 +7,7 @@ import FieldRow from '../../components/fields/FieldRow';
 import Notice from '../../components/Notice';
 import type {QuickDueTime} from '../../domain/reminders/quickDueTimes';
 import type {WallTime} from '../../domain/time/localDates';
+import {describeSkippedTime} from '../../domain/time/skippedTimeText';
 import {isSkippedTime, toInstant} from '../../domain/time/zonedTime';
 import {useFormatter} from '../../hooks/useFormatter';
 import {useWorkspace} from '../../hooks/useWorkspace';
@@ -29,7 +30,7 @@ const DueTimeFields = ({
   onChange,
 }: DueTimeFieldsProps) => {
   const {timeZone} = useWorkspace().workspace;
-  const {formatDate, formatLocalTime} = useFormatter();
+  const formatter = useFormatter();
   const isPast = useAppSelector(state => due.instant <= selectNow(state));
   const isSkipped = isSkippedTime(due, timeZone);
 
@@ -57,10 +58,7 @@ const DueTimeFields = ({
         />
       </FieldRow>
       {isSkipped && (
-        <Notice
-          tone="danger"
-          text={`The clocks go forward on ${formatDate(due.date)}, so there is no ${formatLocalTime(due.time)}`}
-        />
+        <Notice tone="danger" text={describeSkippedTime(due, formatter)} />
       )}
       {isChanged && isPast && !isSkipped && (
         <Notice

@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Check from 'lucide-react-native/icons/check';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
@@ -7,6 +6,7 @@ import IconTile from '../../components/IconTile';
 import ListRow from '../../components/ListRow';
 import RowGroup from '../../components/RowGroup';
 import type {Reminder} from '../../domain/reminders/writes';
+import {useOpenBooking} from '../../hooks/useOpenBooking';
 import type {Overlay} from '../../hooks/useOverlay';
 import {useReminderActions} from './useReminderActions';
 
@@ -25,7 +25,7 @@ const ReminderActionRows = ({
   overlay,
   saveAndClose,
 }: ReminderActionRowsProps) => {
-  const navigation = useNavigation();
+  const openBooking = useOpenBooking();
   const {toggleDone, deleteReminder} = useReminderActions();
   const {done} = reminder;
   return (
@@ -45,11 +45,7 @@ const ReminderActionRows = ({
         <ListRow
           title="Open booking"
           leading={<IconTile icon={CalendarDays} />}
-          onPress={() =>
-            saveAndClose(() =>
-              navigation.navigate('BookingDetail', {bookingId}),
-            )
-          }
+          onPress={() => saveAndClose(() => openBooking(bookingId))}
         />
       )}
       <ListRow

@@ -1,24 +1,21 @@
 import {useState} from 'react';
 import ReceiptIllustration from '../../assets/ReceiptIllustration';
-import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import ErrorState from '../../components/ErrorState';
 import SkeletonList from '../../components/SkeletonList';
 import StackScreen from '../../components/StackScreen';
 import {getYearText} from '../../domain/calendar/periods';
-import {canManageWorkspace} from '../../domain/permissions';
 import type {ReportMetric} from '../../domain/reports';
 import {useRemoteData} from '../../hooks/useRemoteData';
-import type {ScreenProps} from '../../navigation/types';
 import {selectTimeZone, selectToday} from '../../store/cache/selectors';
 import {useAppSelector} from '../../store/hooks';
 import {loadYearReport} from '../../store/reports/operations';
 import OfflineBanner from '../Common/OfflineBanner';
-import PermissionGate from '../Common/PermissionGate';
+import OpenCalendarButton from '../Common/OpenCalendarButton';
 import YearReport from './YearReport';
 import YearStepper from './YearStepper';
 
-const Reports = ({navigation}: ScreenProps<'Reports'>) => {
+const ReportsScreen = () => {
   const today = useAppSelector(selectToday);
   const timeZone = useAppSelector(selectTimeZone);
   const [year, setYear] = useState(Number(getYearText(today)));
@@ -45,11 +42,7 @@ const Reports = ({navigation}: ScreenProps<'Reports'>) => {
           illustration={<ReceiptIllustration />}
           title={`No bookings in ${year}`}
           message="Totals by month and space will show here.">
-          <Button
-            label="Open Calendar"
-            variant="secondary"
-            onPress={() => navigation.popTo('Tabs', {screen: 'Calendar'})}
-          />
+          <OpenCalendarButton />
         </EmptyState>
       )}
       {rows && rows.length > 0 && (
@@ -64,11 +57,5 @@ const Reports = ({navigation}: ScreenProps<'Reports'>) => {
     </StackScreen>
   );
 };
-
-const ReportsScreen = (props: ScreenProps<'Reports'>) => (
-  <PermissionGate title="Reports" isPermitted={canManageWorkspace}>
-    <Reports {...props} />
-  </PermissionGate>
-);
 
 export default ReportsScreen;

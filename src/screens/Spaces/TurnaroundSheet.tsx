@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import {useState} from 'react';
 import type {TurnaroundResponse} from '../../api/schema';
@@ -10,6 +9,7 @@ import RowGroup from '../../components/RowGroup';
 import TextButton from '../../components/TextButton';
 import {describeTurnaroundMinutes} from '../../domain/spaceLabels';
 import {formatCount} from '../../domain/text';
+import {useOpenBooking} from '../../hooks/useOpenBooking';
 import {useOperation} from '../../hooks/useOperation';
 import {useOverlay} from '../../hooks/useOverlay';
 import {selectSpaceById} from '../../store/cache/selectors';
@@ -34,7 +34,7 @@ const TurnaroundSheet = ({
   onClose,
 }: TurnaroundSheetProps) => {
   const overlay = useOverlay(onClose);
-  const navigation = useNavigation();
+  const openBooking = useOpenBooking();
   const space = useAppSelector(state => selectSpaceById(state, spaceId));
   const application = useOperation(applyTurnaround);
   const [shownCount, setShownCount] = useState(PAGE_SIZE);
@@ -49,9 +49,6 @@ const TurnaroundSheet = ({
       );
     }
   };
-
-  const openBooking = (bookingId: string): void =>
-    overlay.close(() => navigation.navigate('BookingDetail', {bookingId}));
 
   return (
     <Sheet
@@ -100,7 +97,7 @@ const TurnaroundSheet = ({
               <ConflictRow
                 key={booking.id}
                 conflict={{kind: 'booking', item: booking}}
-                onPress={() => openBooking(booking.id)}
+                onPress={() => overlay.close(() => openBooking(booking.id))}
               />
             ))}
             {conflictingBookings.length > shownCount && (

@@ -1,19 +1,12 @@
 import minBy from 'lodash/minBy';
 import {z} from 'zod';
-import {MAX_TURNAROUND_MINUTES} from '../../constants/limits';
 import {SPACE_COLORS} from '../../constants/theme';
-import {optionalCapacitySchema} from '../../domain/fieldSchemas';
+import {
+  optionalCapacitySchema,
+  turnaroundMinutesSchema,
+} from '../../domain/fieldSchemas';
 import type {Space} from '../../domain/types';
 import {buildUniqueNameSchema} from '../../domain/uniqueNameSchema';
-
-const minutesSchema = z
-  .string()
-  .trim()
-  .refine(
-    text => /^\d*$/.test(text) && Number(text) <= MAX_TURNAROUND_MINUTES,
-    `Enter 0 to ${MAX_TURNAROUND_MINUTES.toLocaleString('en')}`,
-  )
-  .transform(Number);
 
 export const buildSpaceFormSchema = (
   spaces: Space[],
@@ -27,8 +20,8 @@ export const buildSpaceFormSchema = (
     }),
     capacity: optionalCapacitySchema,
     color: z.string(),
-    setupMinutes: minutesSchema,
-    cleanupMinutes: minutesSchema,
+    setupMinutes: turnaroundMinutesSchema,
+    cleanupMinutes: turnaroundMinutesSchema,
   });
 
 type SpaceFormSchema = ReturnType<typeof buildSpaceFormSchema>;

@@ -8,6 +8,8 @@ import type {Saga} from '../effects';
 import {writeToWorkspace} from '../requests';
 import {selectGroupBlocks} from './selectors';
 
+type BlockFields = Omit<BlockCreate, 'groupId'>;
+
 export function* deleteBlockGroup({id, groupId}: Block): Saga {
   yield* writeToWorkspace(blocksApi.deleteBlockGroup, id);
   const blocks = yield* select(selectGroupBlocks, groupId);
@@ -26,14 +28,14 @@ function* saveBlocks(fields: BlockCreate): Saga<Block[]> {
   return blocks;
 }
 
-/** A retry returns the blocks of the first attempt, so they are replaced when `isChanged`. */
+/** A retry returns the blocks of the first attempt, so outdated ones are replaced. */
 export function* createBlocks(
   groupId: string,
-  fields: Omit<BlockCreate, 'groupId'>,
-  isChanged: boolean,
+  fields: BlockFields,
+  outdatedAttempts: BlockFields[],
 ): Saga<Block[]> {
   const blocks = yield* saveBlocks({...fields, groupId});
-  if (!isChanged) {
+  if (outdatedAttempts.length === 0) {
     return blocks;
   }
   yield* deleteBlockGroup(blocks[0]);

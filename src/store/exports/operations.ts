@@ -1,10 +1,7 @@
 import {select} from 'typed-redux-saga';
 import {exportBookings} from '../../api/exports';
-import {
-  EXPORT_MEDIA_TYPES,
-  type ExportFormat,
-  type ExportRange,
-} from '../../domain/exports';
+import type {Period} from '../../domain/calendar/periods';
+import {EXPORT_MEDIA_TYPES, type ExportFormat} from '../../domain/exports';
 import type {DownloadedFile} from '../../domain/files';
 import {serializeInterval} from '../../domain/time/intervals';
 import {getDateRangeInterval} from '../../domain/time/zonedTime';
@@ -14,7 +11,7 @@ import {callWorkspaceApi} from '../requests';
 
 export function* downloadExport(
   format: ExportFormat,
-  {firstDate, lastDate}: ExportRange,
+  {firstDate, lastDate}: Period,
 ): Saga<DownloadedFile> {
   const timeZone = yield* select(selectTimeZone);
   const interval = serializeInterval(

@@ -18,15 +18,15 @@ import {
 
 const NEW_WORKSPACE_REVISION = 1;
 
-/** A retry returns the workspace of the first attempt. When `isChanged`, an unused one is replaced. */
+/** A retry returns the workspace of the first attempt. An outdated one is replaced while unused. */
 export function* createWorkspace(
   id: string,
   fields: WorkspaceCreate,
-  isChanged: boolean,
+  outdatedAttempts: WorkspaceCreate[],
 ): Saga {
   const request = {...fields, id};
   const {revision} = yield* callApi(workspacesApi.createWorkspace, request);
-  if (isChanged && revision === NEW_WORKSPACE_REVISION) {
+  if (outdatedAttempts.length > 0 && revision === NEW_WORKSPACE_REVISION) {
     yield* callApi(workspacesApi.deleteWorkspace, id);
     yield* callApi(workspacesApi.createWorkspace, request);
   }

@@ -1,4 +1,3 @@
-import isEqual from 'lodash/isEqual';
 import {put} from 'typed-redux-saga';
 import type {
   BookingCreate,
@@ -31,16 +30,15 @@ function* createSeries(fields: SeriesCreate): Saga<Booking[]> {
   return bookings;
 }
 
-/**
- * Creates a booking, or a series when `request` has a `recurrence`. Any of `unconfirmedRequests`,
- * which have the same `id`, may have been saved; `request` then replaces it.
- */
+/** Creates a booking, or a series when `fields` has a `recurrence`. It replaces `outdatedAttempts`. */
 export function* createBookings(
-  request: CreationRequest,
-  unconfirmedRequests: CreationRequest[],
+  id: string,
+  fields: CreationRequest,
+  outdatedAttempts: CreationRequest[],
 ): Saga<Booking[]> {
-  const isChanged = unconfirmedRequests.some(sent => !isEqual(sent, request));
-  if (![request, ...unconfirmedRequests].some(({recurrence}) => recurrence)) {
+  const request = {...fields, id};
+  const isChanged = outdatedAttempts.length > 0;
+  if (![fields, ...outdatedAttempts].some(({recurrence}) => recurrence)) {
     return [yield* createBooking(request, isChanged)];
   }
   return yield* createSeries({

@@ -15,13 +15,13 @@ export type MenuAction = {
   onPress: () => void;
 };
 
-type ActionMenuProps = {
+type MenuSheetProps = {
   title: string;
   actions: MenuAction[];
   onClose: () => void;
 };
 
-const ActionMenu = ({title, actions, onClose}: ActionMenuProps) => {
+const MenuSheet = ({title, actions, onClose}: MenuSheetProps) => {
   const overlay = useOverlay(onClose);
   return (
     <Sheet overlay={overlay} title={title}>
@@ -50,4 +50,4 @@ const ActionMenu = ({title, actions, onClose}: ActionMenuProps) => {
   );
 };
 
-export default ActionMenu;
+export default MenuSheet;
