@@ -106,6 +106,7 @@ test('Attachments', async ({page, captureScreen}) => {
     );
   }
   await getButton(page, 'Delete Guests.csv').waitFor();
+  await page.clock.fastForward(4000);
   await stallRequests(page, /attachments$/);
   await chooseFile(page, 'Add file', buildFile('Menu.pdf', '%PDF'));
   await captureCard('attachments-uploading');

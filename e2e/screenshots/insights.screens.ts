@@ -11,7 +11,7 @@ test('Search', async ({page, captureScreen}) => {
   await pressButton(page, 'Search');
   await captureScreen('search-start');
   await typeText(page, SEARCH_LABEL, 'jose');
-  await page.getByText('Upcoming').waitFor();
+  await page.getByRole('heading', {name: 'Upcoming'}).waitFor();
   await captureScreen('search-results');
   await typeText(page, SEARCH_LABEL, 'zebra');
   await page.getByText('No bookings found').waitFor();
@@ -22,6 +22,25 @@ test('Search', async ({page, captureScreen}) => {
   await captureScreen('search-offline');
 });
 
+test('a client’s other bookings', async ({page, captureScreen}) => {
+  const venue = await createTestVenue(getConnection());
+  await createTestBooking(venue);
+  await openToday(page, venue);
+  await pressButton(page, /^Priya Nair, Main/);
+  await pressButton(page, 'Other bookings');
+  await page.getByText('No other bookings').waitFor();
+  await captureScreen('client-bookings-empty');
+  for (const [start, end] of [
+    ['2026-06-13T14:00:00Z', '2026-06-13T16:00:00Z'],
+    ['2027-09-04T10:00:00Z', '2027-09-04T12:00:00Z'],
+    ['2027-09-04T18:00:00Z', '2027-09-04T23:00:00Z'],
+  ]) {
+    await createTestBooking(venue, {start, end});
+  }
+  await page.getByText(/^(23:00|11:00\sPM)$/i).waitFor();
+  await captureScreen('client-bookings');
+});
+
 test('Reports and Activity', async ({page, captureScreen}) => {
   await openToday(page, getDemoAccount());
   await openTab(page, 'Settings');
@@ -30,6 +49,7 @@ test('Reports and Activity', async ({page, captureScreen}) => {
   await captureScreen('reports');
   await page.getByRole('radio', {name: /^Received/}).click();
   await page.getByRole('radio', {name: /^June/}).click();
+  await page.getByText(/Not counted above/).scrollIntoViewIfNeeded();
   await captureScreen('reports-month');
   await pressButton(page, 'Previous year');
   await page.getByText('No bookings in 2026').waitFor();
@@ -47,6 +67,11 @@ test('Reports and Activity', async ({page, captureScreen}) => {
     .first()
     .waitFor();
   await captureScreen('activity');
+  await pressButton(page, 'Back');
+  await failRequests(page, /activity/);
+  await pressButton(page, 'Activity');
+  await page.getByText('Retry').waitFor();
+  await captureScreen('activity-error');
 });
 
 test('Activity with a deleted booking', async ({page, captureScreen}) => {

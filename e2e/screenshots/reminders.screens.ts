@@ -114,11 +114,3 @@ for (const [permission, tab] of [
     await captureScreen(`reminders-permission-${permission}`);
   });
 }
-
-test('Email my reminders', async ({page, captureScreen}) => {
-  await openToday(page, await createTestVenue(getConnection()));
-  await openTab(page, 'Settings');
-  await pressButton(page, /Jo Osei/);
-  await page.getByRole('switch').click();
-  await captureScreen('reminders-profile');
-});

@@ -21,6 +21,18 @@ for (const role of ['owner', 'staff'] as const) {
   });
 }
 
+test('Profile actions', async ({page, context, captureScreen}) => {
+  await openSettingsPage(page, getDemoAccount('staff'), /Profile$/);
+  await pressButton(page, 'Edit your name');
+  await captureScreen('profile-name');
+  await pressButton(page, 'Close');
+  await pressButton(page, /^Leave workspace/);
+  await captureScreen('profile-leave');
+  await pressButton(page, 'Cancel');
+  await context.setOffline(true);
+  await captureScreen('profile-offline');
+});
+
 test('Spaces', async ({page, captureScreen}) => {
   const venue = await createTestVenue(getConnection(), {
     spaces: [
@@ -64,6 +76,9 @@ test('Personnel', async ({page, captureScreen}) => {
   await captureScreen('personnel');
   await pressButton(page, /^Sam Whitlock/);
   await captureScreen('personnel-edit');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Add worker');
+  await captureScreen('personnel-new');
 });
 
 test('Event types', async ({page, captureScreen}) => {

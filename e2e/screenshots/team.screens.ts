@@ -4,7 +4,7 @@ import {createWorker} from '../../src/api/workers';
 import {getConnection, getDemoAccount, openToday} from '../support/app';
 import {getButton, pressButton, typeText} from '../support/interactions';
 import {advanceToNextPoll, openSettingsPage} from '../support/settings';
-import {failRequests, test} from './capture';
+import {failRequests, stallRequests, test} from './capture';
 
 test('Team', async ({page, captureScreen}) => {
   await openSettingsPage(page, getDemoAccount(), /^Team/);
@@ -18,6 +18,17 @@ test('Team', async ({page, captureScreen}) => {
   await pressButton(page, 'Close');
   await pressButton(page, /Expires/);
   await captureScreen('team-invite-code');
+  await pressButton(page, 'Close');
+  await pressButton(page, /staff@example.com/);
+  await page.getByRole('switch', {name: 'Take bookings'}).check();
+  await stallRequests(page, /members\/./);
+  await pressButton(page, 'Save access');
+  await captureScreen('team-saving');
+});
+
+test('Team as a manager', async ({page, captureScreen}) => {
+  await openSettingsPage(page, getDemoAccount('manager'), /^Team/);
+  await captureScreen('team-read-only');
 });
 
 test('Team when invites fail to load', async ({page, captureScreen}) => {
@@ -32,7 +43,6 @@ test('losing access and joining', async ({page, captureScreen}) => {
   const {client, workspaceId} = venue;
   const manager = await createTestMember(getConnection(), venue, 'manager');
   await openSettingsPage(page, manager, /^Team/);
-  await captureScreen('team-read-only');
   await updateMember(client, workspaceId, manager.memberId, {role: 'staff'});
   await advanceToNextPoll(page);
   await getButton(page, 'Go back').waitFor();
