@@ -26,7 +26,7 @@ const launchAndRemoveMember = async () => {
   return venue;
 };
 
-test('staff see only Profile and Sign out in Settings', async () => {
+test('staff can press only Profile and Sign out in Settings', async () => {
   await launchSignedInApp({member: {role: 'staff'}});
 
   await pressControl('tab', 'Settings');
@@ -35,6 +35,16 @@ test('staff see only Profile and Sign out in Settings', async () => {
   expect(profile).toHaveAccessibleName('Jo Osei, Staff · Sunny Hall, Profile');
   expect(signOut).toHaveAccessibleName('Sign out');
   expect(otherButtons).toHaveLength(0);
+});
+
+test('Settings lists the permissions of a staff member', async () => {
+  await launchSignedInApp({member: {role: 'staff', canBook: true}});
+
+  await pressControl('tab', 'Settings');
+
+  expect(screen.root).toHaveTextContent(
+    /Take bookingsAllowedRecord paymentsOff\./,
+  );
 });
 
 test('a manager has no Business details', async () => {
