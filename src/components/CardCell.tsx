@@ -2,6 +2,7 @@ import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {RADIUS, SPACING} from '../constants/theme';
 import {createThemedStyles} from '../hooks/useTheme';
+import Divider from './Divider';
 
 type CardCellProps = {index: number; cellCount: number; children: ReactNode};
 
@@ -15,7 +16,7 @@ const CardCell = ({index, cellCount, children}: CardCellProps) => {
         index === 0 && styles.first,
         index === cellCount - 1 && styles.last,
       ]}>
-      {index > 0 && <View style={styles.divider} />}
+      {index > 0 && <Divider />}
       {children}
     </View>
   );
@@ -41,5 +42,4 @@ const useStyles = createThemedStyles(colors => ({
     borderBottomLeftRadius: RADIUS.card,
     borderBottomRightRadius: RADIUS.card,
   },
-  divider: {height: 1, backgroundColor: colors.border},
 }));

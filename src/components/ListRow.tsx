@@ -17,6 +17,7 @@ type ListRowProps = {
   trailing?: ReactNode;
   onPress?: () => void;
   isDisabled?: boolean;
+  isSelected?: boolean;
 };
 
 const ListRow = ({
@@ -28,6 +29,7 @@ const ListRow = ({
   onPress,
   trailing = onPress && <Icon icon={ChevronRight} color="textMuted" />,
   isDisabled = false,
+  isSelected,
 }: ListRowProps) => {
   const {hasLargeText} = useLayoutSize();
   const valueText = !!value && (
@@ -64,6 +66,7 @@ const ListRow = ({
   return onPress ? (
     <Touchable
       aria-label={[title, subtitle, value].filter(Boolean).join(', ')}
+      aria-selected={isSelected}
       disabled={isDisabled}
       onPress={() => onPress()}
       style={styles.row}>

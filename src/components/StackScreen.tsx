@@ -31,7 +31,7 @@ const StackScreen = ({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
-  const contentStyle = useScrollContentStyle();
+  const contentStyle = useScrollContentStyle({hasFooter: !!footer});
   return (
     <KeyboardAvoidingView
       behavior="padding"
@@ -60,11 +60,7 @@ const StackScreen = ({
       ) : (
         <ScrollView
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[
-            CONTENT_COLUMN,
-            contentStyle,
-            !!footer && styles.contentAboveFooter,
-          ]}>
+          contentContainerStyle={[CONTENT_COLUMN, contentStyle]}>
           {children}
         </ScrollView>
       )}
@@ -87,5 +83,4 @@ const useStyles = createThemedStyles(colors => ({
   },
   title: {flex: 1, paddingLeft: SPACING.xs},
   fixedContent: {...CONTENT_COLUMN, flex: 1},
-  contentAboveFooter: {paddingBottom: SPACING.lg},
 }));

@@ -1,3 +1,4 @@
+import type {ReactNode} from 'react';
 import {Switch} from 'react-native';
 import {useTheme} from '../hooks/useTheme';
 import ListRow from './ListRow';
@@ -5,6 +6,7 @@ import ListRow from './ListRow';
 type SwitchRowProps = {
   title: string;
   subtitle?: string;
+  leading?: ReactNode;
   value: boolean;
   onChange: (value: boolean) => void;
   isDisabled?: boolean;
@@ -13,6 +15,7 @@ type SwitchRowProps = {
 const SwitchRow = ({
   title,
   subtitle,
+  leading,
   value,
   onChange,
   isDisabled = false,
@@ -22,6 +25,7 @@ const SwitchRow = ({
     <ListRow
       title={title}
       subtitle={subtitle}
+      leading={leading}
       trailing={
         <Switch
           accessibilityLabel={title}

@@ -1,14 +1,9 @@
 import {formatPhoneNumber} from './phoneNumbers';
-import {foldText, joinDetails} from './text';
+import {foldText} from './text';
 import type {Worker} from './types';
 
-const NO_BREAK_SPACE = '\u00A0';
-
 export const describeWorker = ({roleLabel, phone}: Worker): string =>
-  joinDetails(
-    roleLabel,
-    phone && formatPhoneNumber(phone).replaceAll(' ', NO_BREAK_SPACE),
-  );
+  [roleLabel, phone && formatPhoneNumber(phone)].filter(Boolean).join('\n');
 
 export const filterWorkers = (workers: Worker[], query: string): Worker[] => {
   const foldedQuery = foldText(query.trim());

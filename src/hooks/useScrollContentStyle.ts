@@ -2,11 +2,16 @@ import {StyleSheet, type StyleProp, type ViewStyle} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {SPACING} from '../constants/theme';
 
-/** The `contentContainerStyle` of a list that scrolls under the home bar and ends above it. */
-export const useScrollContentStyle = (): StyleProp<ViewStyle> => [
-  styles.content,
-  {paddingBottom: useSafeAreaInsets().bottom + SPACING.lg},
-];
+/** A `contentContainerStyle`. Without a footer, the content scrolls under the home bar and ends above it. */
+export const useScrollContentStyle = ({
+  hasFooter = false,
+} = {}): StyleProp<ViewStyle> => {
+  const insets = useSafeAreaInsets();
+  return [
+    styles.content,
+    {paddingBottom: SPACING.lg + (hasFooter ? 0 : insets.bottom)},
+  ];
+};
 
 const styles = StyleSheet.create({
   content: {

@@ -18,7 +18,7 @@ test('a new worker is listed with their role and phone', async () => {
   await pressButton('Save worker');
 
   expect(
-    screen.getByLabelText('Tom Ferris, Bartender · +44 7700 900123'),
+    screen.getByLabelText('Tom Ferris, Bartender +44 7700 900123'),
   ).toBeOnTheScreen();
 });
 

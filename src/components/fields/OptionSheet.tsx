@@ -5,7 +5,9 @@ import {FlatList, StyleSheet, View} from 'react-native';
 import {SPACING} from '../../constants/theme';
 import {foldText} from '../../domain/text';
 import {useOverlay} from '../../hooks/useOverlay';
+import {useScrollContentStyle} from '../../hooks/useScrollContentStyle';
 import AppText from '../AppText';
+import Divider from '../Divider';
 import Icon from '../Icon';
 import ListRow from '../ListRow';
 import Sheet from '../overlays/Sheet';
@@ -42,6 +44,7 @@ const OptionSheet = ({
   onClose,
 }: OptionListProps & {onClose: () => void}) => {
   const overlay = useOverlay(onClose);
+  const contentStyle = useScrollContentStyle();
   const [query, setQuery] = useState('');
   // The option that was selected on opening comes first, and the order holds while the sheet closes.
   const [sortedOptions] = useState(() =>
@@ -50,7 +53,7 @@ const OptionSheet = ({
 
   return (
     <Sheet overlay={overlay} title={label} hasOwnScrolling>
-      <View style={styles.gutter}>
+      <View style={styles.search}>
         <SearchField placeholder="Search" value={query} onChange={setQuery} />
       </View>
       <FlatList
@@ -58,11 +61,14 @@ const OptionSheet = ({
         keyExtractor={option => option.value}
         keyboardShouldPersistTaps="handled"
         initialNumToRender={14}
-        contentContainerStyle={styles.gutter}
+        contentContainerStyle={[contentStyle, styles.list]}
+        ItemSeparatorComponent={Divider}
         renderItem={({item: option}) => (
           <ListRow
             title={option.label}
             subtitle={option.description}
+            isSelected={option.value === value}
+            titleColor={option.value === value ? 'primaryText' : 'text'}
             trailing={
               option.value === value && (
                 <Icon icon={Check} color="primaryText" />
@@ -87,6 +93,7 @@ const OptionSheet = ({
 export default OptionSheet;
 
 const styles = StyleSheet.create({
-  gutter: {paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs},
+  search: {paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs},
+  list: {gap: 0},
   noMatch: {padding: SPACING.xl},
 });

@@ -64,6 +64,7 @@ const TextField = ({
             }}
             style={[
               inputStyles.text,
+              !inputProps.value && inputStyles.empty,
               inputProps.multiline && inputStyles.multiline,
             ]}
             {...inputProps}

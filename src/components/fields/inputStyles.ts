@@ -10,6 +10,8 @@ export const useInputStyles = createThemedStyles(colors => ({
     fontWeight: TYPOGRAPHY.bodyStrong.fontWeight,
     color: colors.text,
   },
+  // A placeholder in the weight of a value looks like typed text.
+  empty: {fontWeight: TYPOGRAPHY.body.fontWeight},
   multiline: {
     minHeight: 72,
     maxHeight: 160,

@@ -1,9 +1,9 @@
 import X from 'lucide-react-native/icons/x';
 import {useState, type ReactNode} from 'react';
 import {ScrollView, View} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {CONTENT_COLUMN, RADIUS, SPACING} from '../../constants/theme';
 import type {Overlay} from '../../hooks/useOverlay';
+import {useScrollContentStyle} from '../../hooks/useScrollContentStyle';
 import {createThemedStyles} from '../../hooks/useTheme';
 import AppText from '../AppText';
 import IconButton from '../IconButton';
@@ -36,7 +36,7 @@ const Sheet = ({
   children,
 }: SheetProps) => {
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
+  const contentStyle = useScrollContentStyle({hasFooter: !!footer});
   const [isDiscardDialogOpen, setIsDiscardDialogOpen] = useState(false);
   const dismissSheet = (): void =>
     hasChanges ? setIsDiscardDialogOpen(true) : overlay.close();
@@ -47,12 +47,7 @@ const Sheet = ({
       position="bottom"
       onDismiss={dismissSheet}
       onOpened={onOpened}>
-      <View
-        style={[
-          styles.sheet,
-          hasOwnScrolling && styles.fullHeight,
-          !footer && {paddingBottom: insets.bottom},
-        ]}>
+      <View style={[styles.sheet, hasOwnScrolling && styles.fullHeight]}>
         <View style={styles.header}>
           <AppText
             role="heading"
@@ -68,7 +63,7 @@ const Sheet = ({
         ) : (
           <ScrollView
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}>
+            contentContainerStyle={contentStyle}>
             {children}
           </ScrollView>
         )}
@@ -103,5 +98,4 @@ const useStyles = createThemedStyles(colors => ({
     paddingBottom: SPACING.sm,
   },
   title: {flex: 1},
-  content: {gap: SPACING.md, padding: SPACING.lg, paddingTop: SPACING.xs},
 }));

@@ -16,7 +16,7 @@ import {useAttachmentUpload} from './useAttachmentUpload';
 
 type AttachmentsCardProps = {booking: Booking};
 
-/** Without files it is one line, or nothing for a member who may not add any. */
+/** Without files, renders nothing for a member who may not add any. */
 const AttachmentsCard = ({booking}: AttachmentsCardProps) => {
   const canEdit = canEditBooking(useWorkspace().member, booking);
   const isOffline = useAppSelector(selectIsOffline);
@@ -58,6 +58,11 @@ const AttachmentsCard = ({booking}: AttachmentsCardProps) => {
       {(isOffline || hasLoadFailed) && (
         <AppText variant="detail" color="textMuted">
           {isOffline ? 'Files need a connection.' : 'Couldn’t load the files.'}
+        </AppText>
+      )}
+      {data?.length === 0 && !upload && !isOffline && (
+        <AppText variant="detail" color="textMuted">
+          No contract, menu or plan yet.
         </AppText>
       )}
       {attachments.map(attachment => (

@@ -26,7 +26,7 @@ const ResultStep = ({report, onRestart}: ResultStepProps) => {
       hasOwnScrolling
       footer={
         <Button
-          label="Open the calendar"
+          label="Open Calendar"
           icon={CalendarDays}
           onPress={() =>
             navigation.navigate('Tabs', {screen: 'Calendar'}, {pop: true})

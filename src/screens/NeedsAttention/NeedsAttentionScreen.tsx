@@ -9,6 +9,7 @@ import StackScreen from '../../components/StackScreen';
 import {SPACING} from '../../constants/theme';
 import {ATTENTION_DAYS} from '../../domain/attention';
 import {useFormatter} from '../../hooks/useFormatter';
+import {useScrollContentStyle} from '../../hooks/useScrollContentStyle';
 import type {ScreenProps} from '../../navigation/types';
 import {
   selectAttentionLists,
@@ -33,6 +34,7 @@ const EMPTY_TEXTS: Record<ListName, {title: string; message: string}> = {
 };
 
 const NeedsAttentionScreen = ({navigation}: ScreenProps<'NeedsAttention'>) => {
+  const contentStyle = useScrollContentStyle();
   const {formatMoney} = useFormatter();
   const lists = useAppSelector(selectAttentionLists);
   const {unconfirmedCount, dueCount, dueAmount} = useAppSelector(
@@ -66,7 +68,7 @@ const NeedsAttentionScreen = ({navigation}: ScreenProps<'NeedsAttention'>) => {
         renderItem={({item}) => (
           <AttentionRow booking={item} isBalanceShown={isBalanceList} />
         )}
-        contentContainerStyle={styles.list}
+        contentContainerStyle={[contentStyle, styles.list]}
         ListHeaderComponent={
           <View style={styles.header}>
             <OfflineBanner />
@@ -102,7 +104,7 @@ export default NeedsAttentionScreen;
 
 const styles = StyleSheet.create({
   switcher: {paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm},
-  list: {paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm},
-  header: {gap: SPACING.md, paddingTop: SPACING.xs, paddingBottom: SPACING.md},
+  list: {gap: 0},
+  header: {gap: SPACING.md, paddingBottom: SPACING.md},
   empty: {paddingTop: SPACING.xxl},
 });

@@ -1,4 +1,6 @@
+import Mail from 'lucide-react-native/icons/mail';
 import {useState} from 'react';
+import IconTile from '../../components/IconTile';
 import SwitchRow from '../../components/SwitchRow';
 import {useOperation} from '../../hooks/useOperation';
 import {selectIsOffline} from '../../store/device/selectors';
@@ -26,6 +28,7 @@ const EmailRemindersRow = () => {
       subtitle={
         isOffline ? 'This needs a connection.' : 'Get an email when one is due.'
       }
+      leading={<IconTile icon={Mail} />}
       value={update.isRunning ? requestedValue : isEnabled}
       onChange={changeSetting}
       isDisabled={isOffline || update.isRunning}

@@ -5,6 +5,7 @@ import AppText from '../../components/AppText';
 import CardCell from '../../components/CardCell';
 import StackScreen from '../../components/StackScreen';
 import {SPACING} from '../../constants/theme';
+import {useScrollContentStyle} from '../../hooks/useScrollContentStyle';
 import OfflineBanner from '../Common/OfflineBanner';
 import OnlineButton from '../Common/OnlineButton';
 import SyncRefreshControl from '../Common/SyncRefreshControl';
@@ -37,48 +38,51 @@ const RowListScreen = <Row extends {id: string}>({
   footer,
   emptyState,
   children,
-}: RowListScreenProps<Row>) => (
-  <StackScreen
-    title={title}
-    hasOwnScrolling
-    footer={
-      onAdd && <OnlineButton label={addLabel} icon={Plus} onPress={onAdd} />
-    }>
-    <FlatList
-      data={rows}
-      keyExtractor={row => row.id}
-      initialNumToRender={14}
-      keyboardShouldPersistTaps="handled"
-      refreshControl={<SyncRefreshControl />}
-      contentContainerStyle={styles.content}
-      ListHeaderComponent={
-        <View style={styles.header}>
-          <OfflineBanner />
-          {header}
-          {rows.length > 0 && (
-            <AppText variant="detail" color="textMuted">
-              {description}
-            </AppText>
-          )}
-        </View>
-      }
-      ListFooterComponent={footer}
-      ListFooterComponentStyle={styles.footer}
-      ListEmptyComponent={emptyState}
-      renderItem={({item, index}) => (
-        <CardCell index={index} cellCount={rows.length}>
-          {renderRow(item)}
-        </CardCell>
-      )}
-    />
-    {children}
-  </StackScreen>
-);
+}: RowListScreenProps<Row>) => {
+  const contentStyle = useScrollContentStyle({hasFooter: !!onAdd});
+  return (
+    <StackScreen
+      title={title}
+      hasOwnScrolling
+      footer={
+        onAdd && <OnlineButton label={addLabel} icon={Plus} onPress={onAdd} />
+      }>
+      <FlatList
+        data={rows}
+        keyExtractor={row => row.id}
+        initialNumToRender={14}
+        keyboardShouldPersistTaps="handled"
+        refreshControl={<SyncRefreshControl />}
+        contentContainerStyle={[contentStyle, styles.content]}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            <OfflineBanner />
+            {header}
+            {rows.length > 0 && (
+              <AppText variant="detail" color="textMuted">
+                {description}
+              </AppText>
+            )}
+          </View>
+        }
+        ListFooterComponent={footer}
+        ListFooterComponentStyle={styles.footer}
+        ListEmptyComponent={emptyState}
+        renderItem={({item, index}) => (
+          <CardCell index={index} cellCount={rows.length}>
+            {renderRow(item)}
+          </CardCell>
+        )}
+      />
+      {children}
+    </StackScreen>
+  );
+};
 
 export default RowListScreen;
 
 const styles = StyleSheet.create({
-  content: {flexGrow: 1, padding: SPACING.lg, paddingTop: SPACING.xs},
+  content: {gap: 0},
   header: {gap: SPACING.md, marginBottom: SPACING.md},
   footer: {marginTop: SPACING.md},
 });

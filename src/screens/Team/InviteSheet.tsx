@@ -1,4 +1,4 @@
-import Share from 'lucide-react-native/icons/share-2';
+import Share from 'lucide-react-native/icons/share';
 import {useState} from 'react';
 import type {InviteResponse} from '../../api/schema';
 import AppText from '../../components/AppText';
