@@ -83,6 +83,8 @@ test('a 403 refreshes the permissions and hides the action', async () => {
   changeOwnMembership(workspace, {role: 'staff'});
 
   await pressButton('Save worker');
+  await pressButton('Close');
+  await pressButton('Discard');
 
   expect(screen.getByText('You no longer have access')).toBeOnTheScreen();
   expect(screen.queryByText('Add worker')).toBeNull();
