@@ -1,6 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import {RADIUS, TONES, type Tone} from '../constants/theme';
 import {getInitials} from '../domain/text';
+import {useLayoutSize} from '../hooks/useLayoutSize';
 import {useTheme} from '../hooks/useTheme';
 import AppText from './AppText';
 
@@ -10,8 +11,13 @@ type AvatarProps = {
   isLarge?: boolean;
 };
 
+/** Renders nothing with large text, since the name beside it needs the width. */
 const Avatar = ({name, tone = 'neutral', isLarge = false}: AvatarProps) => {
   const {colors} = useTheme();
+  const {hasLargeText} = useLayoutSize();
+  if (hasLargeText) {
+    return null;
+  }
   return (
     <View
       aria-hidden

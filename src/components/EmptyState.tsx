@@ -39,7 +39,7 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     padding: SPACING.lg,
   },
-  message: {maxWidth: 300},
+  message: {maxWidth: 326},
   actions: {
     minWidth: 220,
     maxWidth: '100%',

@@ -7,6 +7,9 @@ import AppText from './AppText';
 import Icon from './Icon';
 import Touchable from './Touchable';
 
+/** With large text, a longer `value` moves below the title. */
+const SHORT_VALUE_LENGTH = 3;
+
 type ListRowProps = {
   title: string;
   subtitle?: string;
@@ -23,7 +26,7 @@ type ListRowProps = {
 const ListRow = ({
   title,
   subtitle,
-  value,
+  value = '',
   titleColor = 'text',
   leading,
   onPress,
@@ -32,12 +35,13 @@ const ListRow = ({
   isSelected,
 }: ListRowProps) => {
   const {hasLargeText} = useLayoutSize();
-  const valueText = !!value && (
+  const isStacked = hasLargeText && value.length > SHORT_VALUE_LENGTH;
+  const valueText = value !== '' && (
     <AppText
       variant="detail"
       color="textMuted"
       isTabular
-      style={!hasLargeText && styles.trailingValue}>
+      style={!isStacked && styles.trailingValue}>
       {value}
     </AppText>
   );
@@ -56,9 +60,9 @@ const ListRow = ({
             {subtitle}
           </AppText>
         )}
-        {hasLargeText && valueText}
+        {isStacked && valueText}
       </View>
-      {!hasLargeText && valueText}
+      {!isStacked && valueText}
       {trailing}
     </>
   );

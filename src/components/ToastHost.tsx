@@ -83,7 +83,8 @@ const useStyles = createThemedStyles(colors => ({
   },
   accentBar: {
     width: 5,
-    height: 28,
+    alignSelf: 'stretch',
+    marginVertical: SPACING.md,
     borderRadius: RADIUS.pill,
     backgroundColor: colors.primary,
   },

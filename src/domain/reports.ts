@@ -23,6 +23,11 @@ export const METRIC_LABELS: Record<ReportMetric, string> = {
   dueAmount: 'Due',
 };
 
+export const isMoneyMetric = (
+  metric: ReportMetric,
+): metric is 'receivedAmount' | 'dueAmount' =>
+  metric === 'receivedAmount' || metric === 'dueAmount';
+
 const sumAmounts = (amounts: string[]): string =>
   fromThousandths(sumBy(amounts, toThousandths));
 

@@ -41,7 +41,11 @@ const SearchField = ({
         enterKeyHint="search"
         maxLength={MAX_NAME_LENGTH}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
-        style={[inputStyles.text, styles.input]}
+        style={[
+          inputStyles.text,
+          styles.input,
+          value === '' && styles.emptyInput,
+        ]}
       />
       {value !== '' && (
         <IconButton
@@ -69,4 +73,5 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.surface,
   },
   input: {flex: 1, minWidth: 0, minHeight: 46, fontWeight: '400'},
+  emptyInput: {marginRight: SPACING.md},
 }));

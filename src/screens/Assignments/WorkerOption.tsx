@@ -12,6 +12,7 @@ import {SPACING} from '../../constants/theme';
 import {parseInterval} from '../../domain/time/intervals';
 import type {Booking, Worker} from '../../domain/types';
 import {useFormatter} from '../../hooks/useFormatter';
+import {useLayoutSize} from '../../hooks/useLayoutSize';
 import {createThemedStyles} from '../../hooks/useTheme';
 
 /** The width of the avatar and the gap after it. */
@@ -33,6 +34,7 @@ const WorkerOption = ({
 }: WorkerOptionProps) => {
   const styles = useStyles();
   const {formatTimeRange} = useFormatter();
+  const indentStyle = !useLayoutSize().hasLargeText && styles.indented;
   const isAssigned = task !== null;
   const overlapText =
     overlappingBooking &&
@@ -54,7 +56,7 @@ const WorkerOption = ({
           trailing={<CheckMark isChecked={isAssigned} />}
         />
         {overlapText && (
-          <View style={styles.overlap}>
+          <View style={[styles.overlap, indentStyle]}>
             <Tag label={overlapText} tone="warning" icon={TriangleAlert} />
           </View>
         )}
@@ -68,7 +70,7 @@ const WorkerOption = ({
           onChangeText={text => onChange(id, text)}
           maxLength={MAX_NAME_LENGTH}
           enterKeyHint="done"
-          style={styles.task}
+          style={[styles.task, indentStyle]}
         />
       )}
     </View>
@@ -82,8 +84,8 @@ const useStyles = createThemedStyles(colors => ({
   overlap: {
     alignItems: 'flex-start',
     marginTop: -SPACING.xs,
-    marginLeft: TEXT_INDENT,
     marginBottom: SPACING.md,
   },
-  task: {marginLeft: TEXT_INDENT, marginBottom: SPACING.md},
+  task: {marginBottom: SPACING.md},
+  indented: {marginLeft: TEXT_INDENT},
 }));

@@ -63,19 +63,17 @@ const ImportRowCard = ({row, rowNoun}: ImportRowCardProps) => {
   return (
     <Card accessible style={styles.card}>
       <View style={styles.heading}>
-        <View style={styles.title}>
-          <AppText variant="caption" color="textMuted">
-            {`${upperFirst(rowNoun)} ${row.rowNumber}`}
-          </AppText>
-          <AppText
-            variant="bodyStrong"
-            color={row.clientName ? 'text' : 'textMuted'}
-            numberOfLines={2}>
-            {row.clientName ?? 'No client name'}
-          </AppText>
-        </View>
+        <AppText variant="caption" color="textMuted">
+          {`${upperFirst(rowNoun)} ${row.rowNumber}`}
+        </AppText>
         <Tag label={label} tone={tone} />
       </View>
+      <AppText
+        variant="bodyStrong"
+        color={row.clientName ? 'text' : 'textMuted'}
+        numberOfLines={2}>
+        {row.clientName ?? 'No client name'}
+      </AppText>
       {row.booking && <BookingSummary booking={row.booking} />}
       {row.reason && (
         <IconText
@@ -100,6 +98,10 @@ export default memo(ImportRowCard);
 
 const styles = StyleSheet.create({
   card: {gap: SPACING.xs, marginTop: SPACING.sm},
-  heading: {flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.md},
-  title: {flex: 1},
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    marginBottom: -SPACING.xs,
+  },
 });

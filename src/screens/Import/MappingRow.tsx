@@ -8,6 +8,7 @@ import OptionSheet, {
 import Icon from '../../components/Icon';
 import Touchable from '../../components/Touchable';
 import {RADIUS, SPACING, TONES} from '../../constants/theme';
+import {useLayoutSize} from '../../hooks/useLayoutSize';
 import {useTheme} from '../../hooks/useTheme';
 
 /** The option that maps a column or a space to nothing. */
@@ -40,6 +41,7 @@ const MappingRow = <Value extends string>({
   onChange,
 }: MappingRowProps<Value>) => {
   const {colors} = useTheme();
+  const {hasLargeText} = useLayoutSize();
   const [isOpen, setIsOpen] = useState(false);
   const selectedOption = options.find(option => option.value === value);
   const valueText = selectedOption?.label ?? 'Choose';
@@ -51,8 +53,11 @@ const MappingRow = <Value extends string>({
         accessibilityHint={detail ?? undefined}
         disabled={isDisabled}
         onPress={() => setIsOpen(true)}
-        style={[styles.row, isDisabled && styles.disabled]}>
-        <View style={styles.texts}>
+        style={[
+          hasLargeText ? styles.column : styles.row,
+          isDisabled && styles.disabled,
+        ]}>
+        <View style={!hasLargeText && styles.texts}>
           <AppText variant="bodyStrong" numberOfLines={2}>
             {title}
           </AppText>
@@ -62,7 +67,12 @@ const MappingRow = <Value extends string>({
             </AppText>
           )}
         </View>
-        <View style={[styles.value, {backgroundColor: colors[background]}]}>
+        <View
+          style={[
+            styles.value,
+            !hasLargeText && styles.trailingValue,
+            {backgroundColor: colors[background]},
+          ]}>
           <AppText variant="label" color={foreground} numberOfLines={2}>
             {valueText}
           </AppText>
@@ -92,10 +102,15 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     paddingVertical: 10,
   },
+  column: {
+    alignItems: 'flex-start',
+    gap: SPACING.sm,
+    paddingVertical: SPACING.md,
+  },
   disabled: {opacity: 0.6},
   texts: {flex: 1},
+  trailingValue: {maxWidth: '55%'},
   value: {
-    maxWidth: '55%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.xs,

@@ -2,6 +2,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import {useFieldArray, type Control} from 'react-hook-form';
 import {StyleSheet, View} from 'react-native';
+import FieldRow from '../../components/fields/FieldRow';
 import FormTextField from '../../components/fields/FormTextField';
 import IconButton from '../../components/IconButton';
 import TextButton from '../../components/TextButton';
@@ -23,21 +24,25 @@ const SpaceListFields = ({control}: SpaceListFieldsProps) => {
     <>
       {fields.map((field, index) => (
         <View key={field.id} style={styles.row}>
-          <FormTextField
-            control={control}
-            name={`spaces.${index}.name`}
-            label="Space name"
-            autoCapitalize="words"
-            style={styles.name}
-          />
-          <FormTextField
-            control={control}
-            name={`spaces.${index}.capacity`}
-            label="Capacity"
-            placeholder="Optional"
-            inputMode="numeric"
-            style={styles.capacity}
-          />
+          <View style={styles.fields}>
+            <FieldRow>
+              <FormTextField
+                control={control}
+                name={`spaces.${index}.name`}
+                label="Space name"
+                autoCapitalize="words"
+                style={styles.name}
+              />
+              <FormTextField
+                control={control}
+                name={`spaces.${index}.capacity`}
+                label="Capacity"
+                placeholder="Optional"
+                inputMode="numeric"
+                style={styles.capacity}
+              />
+            </FieldRow>
+          </View>
           {fields.length > 1 && (
             <View style={styles.removeButton}>
               <IconButton
@@ -65,7 +70,8 @@ export default SpaceListFields;
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', gap: SPACING.sm},
+  fields: {flex: 1},
   name: {flex: 2},
-  capacity: {flex: 1},
+  capacity: {flex: 1, minWidth: 96},
   removeButton: {marginTop: 6, marginHorizontal: -SPACING.sm},
 });

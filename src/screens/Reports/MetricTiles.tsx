@@ -6,9 +6,11 @@ import {SPACING} from '../../constants/theme';
 import {
   METRIC_LABELS,
   REPORT_METRICS,
+  isMoneyMetric,
   type ReportMetric,
   type ReportTotals,
 } from '../../domain/reports';
+import {useLayoutSize} from '../../hooks/useLayoutSize';
 import {createThemedStyles} from '../../hooks/useTheme';
 import {useMetricFormatter} from './useMetricFormatter';
 
@@ -21,6 +23,7 @@ type MetricTilesProps = {
 /** The selected tile decides what the charts show. */
 const MetricTiles = ({totals, selectedMetric, onSelect}: MetricTilesProps) => {
   const styles = useStyles();
+  const {hasLargeText} = useLayoutSize();
   const formatMetric = useMetricFormatter();
   return (
     <View role="radiogroup" style={styles.tiles}>
@@ -31,7 +34,11 @@ const MetricTiles = ({totals, selectedMetric, onSelect}: MetricTilesProps) => {
           aria-label={`${METRIC_LABELS[metric]}, ${formatMetric(totals, metric)}`}
           aria-checked={metric === selectedMetric}
           onPress={() => onSelect(metric)}
-          style={styles.tile}>
+          style={[
+            styles.tile,
+            isMoneyMetric(metric) && styles.halfWidth,
+            hasLargeText && styles.fullWidth,
+          ]}>
           <Card
             style={[
               styles.card,
@@ -55,6 +62,8 @@ export default MetricTiles;
 const useStyles = createThemedStyles(colors => ({
   tiles: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm},
   tile: {flexGrow: 1, minWidth: '30%'},
+  halfWidth: {minWidth: '47%'},
+  fullWidth: {minWidth: '100%'},
   card: {paddingHorizontal: SPACING.md},
   selectedCard: {
     paddingHorizontal: SPACING.md - 1,

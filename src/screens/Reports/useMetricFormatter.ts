@@ -1,5 +1,9 @@
 import {localizeSeparators} from '../../domain/money';
-import type {ReportMetric, ReportTotals} from '../../domain/reports';
+import {
+  isMoneyMetric,
+  type ReportMetric,
+  type ReportTotals,
+} from '../../domain/reports';
 import {useFormatter} from '../../hooks/useFormatter';
 import {usePlatformServices} from '../../platform/PlatformContext';
 
@@ -9,7 +13,7 @@ export const useMetricFormatter = (): MetricFormatter => {
   const {formatMoney} = useFormatter();
   const {locale} = usePlatformServices();
   return (totals, metric) => {
-    if (metric === 'receivedAmount' || metric === 'dueAmount') {
+    if (isMoneyMetric(metric)) {
       return formatMoney(totals[metric]);
     }
     const value =

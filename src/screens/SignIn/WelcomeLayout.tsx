@@ -1,11 +1,12 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type {ReactNode} from 'react';
 import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
-import {SafeAreaView} from 'react-native-safe-area-context';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Logo from '../../assets/Logo';
 import AppText from '../../components/AppText';
 import IconButton from '../../components/IconButton';
 import {RADIUS, SPACING} from '../../constants/theme';
+import {useLayoutSize} from '../../hooks/useLayoutSize';
 import {createThemedStyles} from '../../hooks/useTheme';
 
 type WelcomeLayoutProps = {
@@ -24,30 +25,40 @@ const WelcomeLayout = ({
   children,
 }: WelcomeLayoutProps) => {
   const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const {isCompact} = useLayoutSize();
   return (
     <View style={styles.screen}>
       <View style={[styles.shape, styles.topRightShape]} />
       <View style={[styles.shape, styles.topShape]} />
-      <View style={[styles.shape, styles.bottomLeftShape]} />
-      <View style={[styles.shape, styles.bottomShape]} />
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        <SafeAreaView style={styles.fill}>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}>
-            {onBack && (
-              <IconButton icon={ChevronLeft} label="Back" onPress={onBack} />
-            )}
-            <View style={styles.topSpacer} />
-            {!onBack && <Logo size={72} />}
-            <AppText role="heading" variant="display" style={styles.title}>
-              {title}
-            </AppText>
-            <AppText color="textMuted">{message}</AppText>
-            <View style={styles.form}>{children}</View>
-            <View style={styles.bottomSpacer} />
-          </ScrollView>
-        </SafeAreaView>
+      {/* In a compact layout they would lie behind the form's text. */}
+      {!isCompact && (
+        <>
+          <View style={[styles.shape, styles.bottomLeftShape]} />
+          <View style={[styles.shape, styles.bottomShape]} />
+        </>
+      )}
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.fill, {paddingTop: insets.top}]}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[
+            styles.content,
+            {paddingBottom: insets.bottom + SPACING.lg},
+          ]}>
+          {onBack && (
+            <IconButton icon={ChevronLeft} label="Back" onPress={onBack} />
+          )}
+          <View style={styles.topSpacer} />
+          {!onBack && <Logo size={72} />}
+          <AppText role="heading" variant="display" style={styles.title}>
+            {title}
+          </AppText>
+          <AppText color="textMuted">{message}</AppText>
+          <View style={styles.form}>{children}</View>
+          <View style={styles.bottomSpacer} />
+        </ScrollView>
       </KeyboardAvoidingView>
     </View>
   );
@@ -85,7 +96,7 @@ const useStyles = createThemedStyles(colors => ({
     maxWidth: 460,
     alignSelf: 'center',
     paddingHorizontal: SPACING.xl,
-    paddingVertical: SPACING.sm,
+    paddingTop: SPACING.sm,
   },
   topSpacer: {flexGrow: 1},
   bottomSpacer: {flexGrow: 3},
