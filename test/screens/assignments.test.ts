@@ -58,6 +58,29 @@ describe('Assign workers', () => {
     expect(screen.getByText('Evening bar')).toBeOnTheScreen();
   });
 
+  test('Select all assigns every worker and keeps their tasks', async () => {
+    const {getAssignments} = await openPicker(buildBooking());
+    await pressControl('checkbox', 'Tom Ferris');
+    await typeText('Task for Tom Ferris', 'Evening bar');
+
+    await pressButton('Select all');
+    await pressButton('Save 2 workers');
+
+    expect(getAssignments()).toMatchObject([
+      {workerId: linkedWorker.id, task: null},
+      {workerId: tom.id, task: 'Evening bar'},
+    ]);
+  });
+
+  test('Clear all unticks every worker', async () => {
+    await openPicker(buildBooking());
+    await pressButton('Select all');
+
+    await pressButton('Clear all');
+
+    expect(screen.getAllByRole('checkbox', {checked: false})).toHaveLength(2);
+  });
+
   test('an unticked worker is taken off the booking', async () => {
     await openPicker(buildAssignedBooking(tom));
     await pressControl('checkbox', 'Tom Ferris');

@@ -2,7 +2,7 @@ import isEqual from 'lodash/isEqual';
 import sortBy from 'lodash/sortBy';
 import Plus from 'lucide-react-native/icons/plus';
 import {useCallback, useState} from 'react';
-import {FlatList, StyleSheet} from 'react-native';
+import {FlatList, StyleSheet, View} from 'react-native';
 import Sheet from '../../components/overlays/Sheet';
 import TextButton from '../../components/TextButton';
 import {SPACING} from '../../constants/theme';
@@ -49,12 +49,23 @@ const AssignWorkersSheet = ({booking, onClose}: AssignWorkersSheetProps) => {
   const tasks = {...savedTasks, ...editedTasks};
   const assignments = buildAssignmentList(workers, tasks);
   const overlaps = findOverlappingAssignments(booking, schedule.bookings);
+  const shownWorkers = sortBy(
+    filterWorkers(workers, query),
+    ({id}) => !(id in initialTasks),
+  );
+  const areAllSelected =
+    buildAssignmentList(shownWorkers, tasks).length === shownWorkers.length;
 
   const editTask = useCallback(
     (workerId: string, task: string | null) =>
       setEditedTasks(previous => ({...previous, [workerId]: task})),
     [],
   );
+
+  const toggleShownWorkers = (): void =>
+    shownWorkers.forEach(({id}) =>
+      editTask(id, areAllSelected ? null : (tasks[id] ?? '')),
+    );
 
   const saveAssignments = async (): Promise<void> => {
     if ((await replacement.run(booking.id, assignments)).ok) {
@@ -90,28 +101,33 @@ const AssignWorkersSheet = ({booking, onClose}: AssignWorkersSheetProps) => {
         )
       }>
       <FlatList
-        data={sortBy(
-          filterWorkers(workers, query),
-          ({id}) => !(id in initialTasks),
-        )}
+        data={shownWorkers}
         keyExtractor={worker => worker.id}
         keyboardShouldPersistTaps="handled"
         // Android would detach a task field, and close its keyboard, as the keyboard covers it.
         removeClippedSubviews={false}
         contentContainerStyle={styles.content}
         ListHeaderComponent={
-          <WorkerSearchField query={query} onChange={setQuery} />
+          <>
+            <WorkerSearchField query={query} onChange={setQuery} />
+            {workers.length > 0 && (
+              <View style={styles.actions}>
+                <TextButton
+                  label="Add a worker"
+                  icon={Plus}
+                  onPress={() => setIsWorkerSheetOpen(true)}
+                />
+                {shownWorkers.length > 1 && (
+                  <TextButton
+                    label={areAllSelected ? 'Clear all' : 'Select all'}
+                    onPress={toggleShownWorkers}
+                  />
+                )}
+              </View>
+            )}
+          </>
         }
         ListEmptyComponent={<EmptyWorkers query={query} />}
-        ListFooterComponent={
-          workers.length > 0 ? (
-            <TextButton
-              label="Add a worker"
-              icon={Plus}
-              onPress={() => setIsWorkerSheetOpen(true)}
-            />
-          ) : undefined
-        }
         renderItem={({item: worker}) => (
           <WorkerOption
             worker={worker}
@@ -138,5 +154,11 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.xs,
+  },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACING.xl,
   },
 });
