@@ -88,11 +88,13 @@ export const createTimeFormatter = (
     formatLocalTime(toWallTime(instant, timeZone).time);
 
   const formatTimeRange = (interval: Interval): string => {
-    const timeRange = `${formatTime(interval.start)}–${formatTime(interval.end)}`;
-    return getLastDate(interval, timeZone) ===
-      toWallTime(interval.start, timeZone).date
-      ? timeRange
-      : `${timeRange} on ${formatDate(toWallTime(interval.end, timeZone).date)}`;
+    const startText = formatTime(interval.start);
+    const endText = formatTime(interval.end);
+    const firstDate = toWallTime(interval.start, timeZone).date;
+    if (getLastDate(interval, timeZone) === firstDate) {
+      return `${startText}–${endText}`;
+    }
+    return `${startText} until ${formatDate(toWallTime(interval.end, timeZone).date)}, ${endText}`;
   };
 
   const formatDateTimeRange = (interval: Interval): string => {
