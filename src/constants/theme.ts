@@ -55,10 +55,23 @@ const darkColors: ThemeColors = {
   dangerTint: '#3D1715',
 };
 
-export type Theme = {isDark: boolean; colors: ThemeColors};
+export type Theme = {
+  isDark: boolean;
+  colors: ThemeColors;
+  /** Of the space's colour over `surface`, in a pending booking. */
+  pendingTintOpacity: number;
+};
 
-export const LIGHT_THEME: Theme = {isDark: false, colors: lightColors};
-export const DARK_THEME: Theme = {isDark: true, colors: darkColors};
+export const LIGHT_THEME: Theme = {
+  isDark: false,
+  colors: lightColors,
+  pendingTintOpacity: 0.14,
+};
+export const DARK_THEME: Theme = {
+  isDark: true,
+  colors: darkColors,
+  pendingTintOpacity: 0.32,
+};
 
 /** Foreground and background pairs, each with a contrast of at least 4.5:1. */
 export const TONES = {
@@ -114,6 +127,8 @@ export const SHADOW = {
 
 export const MIN_TOUCH_SIZE = 44;
 export const MAX_FONT_SCALE = 2;
+/** For text that does not scroll away, so that it leaves room for the content. */
+export const MAX_PINNED_FONT_SCALE = 1.3;
 export const TAB_BAR_HEIGHT = 62;
 export const WIDE_LAYOUT_MIN_WIDTH = 600;
 

@@ -40,7 +40,7 @@ type BookingShapeProps = {
 /** Solid when confirmed, tinted with a dashed edge when pending, and an outline when cancelled. */
 const BookingShape = ({status, color, style, children}: BookingShapeProps) => {
   const styles = useStyles();
-  const tintOpacity = useTheme().isDark ? 0.32 : 0.14;
+  const {pendingTintOpacity} = useTheme();
   return (
     <View
       style={[
@@ -53,7 +53,7 @@ const BookingShape = ({status, color, style, children}: BookingShapeProps) => {
           <View
             style={[
               StyleSheet.absoluteFill,
-              {backgroundColor: color, opacity: tintOpacity},
+              {backgroundColor: color, opacity: pendingTintOpacity},
             ]}
           />
           <View
