@@ -1,11 +1,14 @@
 import type {LucideIcon} from 'lucide-react-native';
 import {View} from 'react-native';
 import {MIN_TOUCH_SIZE, RADIUS, SPACING} from '../constants/theme';
+import {useLayoutSize} from '../hooks/useLayoutSize';
 import {createThemedStyles} from '../hooks/useTheme';
 import AppText from './AppText';
 import ColorDot from './ColorDot';
 import Icon from './Icon';
 import Touchable from './Touchable';
+
+const MAX_LABEL_WIDTH = 220;
 
 type ChipProps = {
   label: string;
@@ -28,6 +31,7 @@ const Chip = ({
   icon,
 }: ChipProps) => {
   const styles = useStyles();
+  const {fontScale} = useLayoutSize();
   return (
     <Touchable
       role={role}
@@ -38,7 +42,10 @@ const Chip = ({
       <View style={[styles.chip, isSelected && styles.selected]}>
         {dotColor !== undefined && <ColorDot color={dotColor} />}
         {icon && <Icon icon={icon} size={16} />}
-        <AppText variant="label" numberOfLines={1}>
+        <AppText
+          variant="label"
+          numberOfLines={1}
+          style={{maxWidth: MAX_LABEL_WIDTH * fontScale}}>
           {label}
         </AppText>
       </View>
@@ -51,7 +58,7 @@ export default Chip;
 const useStyles = createThemedStyles(colors => ({
   touchArea: {
     minHeight: MIN_TOUCH_SIZE,
-    maxWidth: 256,
+    maxWidth: '100%',
     justifyContent: 'center',
     paddingVertical: SPACING.xs,
   },
@@ -61,6 +68,7 @@ const useStyles = createThemedStyles(colors => ({
     alignItems: 'center',
     gap: 6,
     paddingHorizontal: SPACING.md,
+    paddingVertical: 2,
     borderWidth: 1,
     borderColor: colors.borderStrong,
     borderRadius: RADIUS.pill,
@@ -68,6 +76,7 @@ const useStyles = createThemedStyles(colors => ({
   },
   selected: {
     paddingHorizontal: SPACING.md - 1,
+    paddingVertical: 1,
     borderWidth: 2,
     borderColor: colors.primary,
     backgroundColor: colors.primaryTint,

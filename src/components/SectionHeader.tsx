@@ -35,8 +35,10 @@ const styles = StyleSheet.create({
   header: {
     minHeight: 28,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: SPACING.md,
+    alignContent: 'center',
+    columnGap: SPACING.md,
   },
   title: {flexGrow: 1},
   // The action's touch target overflows, so that headers have one height with and without it.

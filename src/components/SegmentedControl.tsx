@@ -1,5 +1,11 @@
 import {View} from 'react-native';
-import {RADIUS, SHADOW, SPACING} from '../constants/theme';
+import {
+  MAX_FONT_SCALE,
+  MAX_PINNED_FONT_SCALE,
+  RADIUS,
+  SHADOW,
+  SPACING,
+} from '../constants/theme';
 import {createThemedStyles} from '../hooks/useTheme';
 import AppText from './AppText';
 import Touchable from './Touchable';
@@ -31,7 +37,13 @@ const SegmentedControl = <Value extends string>({
           hitSlop={{top: SPACING.xs, bottom: SPACING.xs}}
           onPress={() => onChange(option.value)}
           style={[styles.segment, option.value === value && styles.selected]}>
-          <AppText variant="label" numberOfLines={1}>
+          <AppText
+            variant="label"
+            isCentered
+            numberOfLines={isOnHeader ? 1 : 2}
+            maxFontSizeMultiplier={
+              isOnHeader ? MAX_PINNED_FONT_SCALE : MAX_FONT_SCALE
+            }>
             {option.label}
           </AppText>
         </Touchable>
@@ -55,6 +67,7 @@ const useStyles = createThemedStyles(colors => ({
     minHeight: 36,
     alignItems: 'center',
     justifyContent: 'center',
+    paddingHorizontal: 2,
     borderRadius: RADIUS.field - 3,
   },
   selected: {backgroundColor: colors.surface, boxShadow: SHADOW.card},

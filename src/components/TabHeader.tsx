@@ -1,7 +1,12 @@
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {CONTENT_COLUMN, RADIUS, SPACING} from '../constants/theme';
+import {
+  CONTENT_COLUMN,
+  MAX_PINNED_FONT_SCALE,
+  RADIUS,
+  SPACING,
+} from '../constants/theme';
 import {createThemedStyles} from '../hooks/useTheme';
 import AppText from './AppText';
 
@@ -30,7 +35,11 @@ const TabHeader = ({
         <View style={styles.titleRow}>
           <View style={styles.titles}>
             {overline !== undefined && (
-              <AppText variant="label" color="onHeader" numberOfLines={1}>
+              <AppText
+                variant="label"
+                color="onHeader"
+                numberOfLines={1}
+                maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>
                 {overline}
               </AppText>
             )}
@@ -39,7 +48,7 @@ const TabHeader = ({
                 role="heading"
                 variant="display"
                 color="onHeader"
-                maxFontSizeMultiplier={1.3}>
+                maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>
                 {title}
               </AppText>
             ) : (

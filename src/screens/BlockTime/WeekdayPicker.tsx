@@ -44,7 +44,6 @@ const WeekdayPicker = ({value, onChange}: WeekdayPickerProps) => {
             style={[styles.weekday, isSelected && styles.selected]}>
             <AppText
               variant="captionStrong"
-              color={isSelected ? 'text' : 'textMuted'}
               numberOfLines={1}
               maxFontSizeMultiplier={1.3}>
               {getShortWeekdayName(weekday)}
@@ -65,10 +64,14 @@ const useStyles = createThemedStyles(colors => ({
     minHeight: MIN_TOUCH_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
-    borderWidth: 2,
-    borderColor: colors.surfaceMuted,
+    borderWidth: 1,
+    borderColor: colors.borderStrong,
     borderRadius: RADIUS.field,
-    backgroundColor: colors.surfaceMuted,
+    backgroundColor: colors.surface,
   },
-  selected: {borderColor: colors.primary, backgroundColor: colors.primaryTint},
+  selected: {
+    borderWidth: 2,
+    borderColor: colors.primary,
+    backgroundColor: colors.primaryTint,
+  },
 }));

@@ -1,10 +1,11 @@
 import {View} from 'react-native';
 import type {HistoryEntryResponse} from '../../api/schema';
 import AppText from '../../components/AppText';
-import {RADIUS, SPACING} from '../../constants/theme';
+import {RADIUS, SPACING, TYPOGRAPHY} from '../../constants/theme';
 import {describeHistoryEntry} from '../../domain/history';
 import {joinDetails} from '../../domain/text';
 import {useHistoryContext} from '../../hooks/useHistoryContext';
+import {useLayoutSize} from '../../hooks/useLayoutSize';
 import {createThemedStyles} from '../../hooks/useTheme';
 import {selectMembersById} from '../../store/cache/selectors';
 import {useAppSelector} from '../../store/hooks';
@@ -18,13 +19,20 @@ type HistoryRowProps = {
 const HistoryRow = ({entry, isFirst, isLast}: HistoryRowProps) => {
   const styles = useStyles();
   const context = useHistoryContext();
+  const lineHeight = TYPOGRAPHY.label.lineHeight * useLayoutSize().fontScale;
   const memberName = useAppSelector(
     state => selectMembersById(state)[entry.memberId]?.displayName,
   );
   return (
     <View accessible style={styles.row}>
       <View style={styles.timeline}>
-        <View style={[styles.upperLine, !isFirst && styles.visibleLine]} />
+        <View
+          style={[
+            styles.upperLine,
+            {height: lineHeight / 2 + 1},
+            !isFirst && styles.visibleLine,
+          ]}
+        />
         <View style={[styles.dot, isFirst && styles.newestDot]} />
         <View style={[styles.lowerLine, !isLast && styles.visibleLine]} />
       </View>
@@ -50,7 +58,7 @@ export default HistoryRow;
 const useStyles = createThemedStyles(colors => ({
   row: {flexDirection: 'row', gap: SPACING.md},
   timeline: {alignItems: 'center'},
-  upperLine: {width: 2, height: 11},
+  upperLine: {width: 2},
   lowerLine: {width: 2, flex: 1},
   visibleLine: {backgroundColor: colors.border},
   dot: {

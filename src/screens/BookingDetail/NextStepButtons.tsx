@@ -1,6 +1,6 @@
 import {StyleSheet, View} from 'react-native';
-import AppText from '../../components/AppText';
 import Button from '../../components/Button';
+import DisabledReason from '../../components/DisabledReason';
 import {SPACING} from '../../constants/theme';
 import {NEXT_STEP_LABELS} from '../../domain/bookingActions';
 import {selectIsOffline} from '../../store/device/selectors';
@@ -26,11 +26,7 @@ const NextStepButtons = ({actions}: NextStepButtonsProps) => {
           />
         ))}
       </View>
-      {isOffline && (
-        <AppText variant="detail" color="textMuted" isCentered>
-          Changes need a connection.
-        </AppText>
-      )}
+      {isOffline && <DisabledReason text="Changes need a connection." />}
     </>
   );
 };

@@ -1,6 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
+import SectionHeader from '../../components/SectionHeader';
 import TextButton from '../../components/TextButton';
 import {SPACING} from '../../constants/theme';
 import type {Booking} from '../../domain/types';
@@ -13,30 +14,28 @@ type PaymentCardProps = {booking: Booking; actions: BookingActions};
 const PaymentCard = ({booking, actions}: PaymentCardProps) => {
   const {status, paymentStatus, totalPrice} = booking;
   const isEmpty = totalPrice === null && paymentStatus === 'unpaid';
+  const buttons = (
+    <View style={styles.buttons}>
+      {actions.isAvailable('undoPayment') && (
+        <TextButton
+          label={paymentStatus === 'paid' ? 'Undo payment' : 'Undo deposit'}
+          isDisabled={actions.isDisabled}
+          onPress={() => actions.startAction('undoPayment')}
+        />
+      )}
+      {actions.isAvailable('editAmounts') && (
+        <TextButton
+          label={isEmpty ? 'Add price' : 'Edit'}
+          accessibilityLabel={isEmpty ? 'Add price' : 'Edit price and amounts'}
+          isDisabled={actions.isDisabled}
+          onPress={() => actions.startAction('editAmounts')}
+        />
+      )}
+    </View>
+  );
   return (
-    <Card style={styles.card}>
-      <View style={styles.header}>
-        <AppText role="heading" variant="subheading" style={styles.title}>
-          Payment
-        </AppText>
-        {actions.isAvailable('undoPayment') && (
-          <TextButton
-            label={paymentStatus === 'paid' ? 'Undo payment' : 'Undo deposit'}
-            isDisabled={actions.isDisabled}
-            onPress={() => actions.startAction('undoPayment')}
-          />
-        )}
-        {actions.isAvailable('editAmounts') && (
-          <TextButton
-            label={isEmpty ? 'Add price' : 'Edit'}
-            accessibilityLabel={
-              isEmpty ? 'Add price' : 'Edit price and amounts'
-            }
-            isDisabled={actions.isDisabled}
-            onPress={() => actions.startAction('editAmounts')}
-          />
-        )}
-      </View>
+    <Card style={!isEmpty && styles.card}>
+      <SectionHeader title="Payment" action={buttons} />
       <PaymentProgress booking={booking} />
       <PaymentFigures booking={booking} />
       {isEmpty && (
@@ -57,13 +56,5 @@ export default PaymentCard;
 
 const styles = StyleSheet.create({
   card: {gap: SPACING.sm},
-  // Unlike `SectionHeader`, it wraps: two actions do not fit beside the title in large text.
-  header: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: SPACING.xl,
-    marginVertical: -SPACING.sm,
-  },
-  title: {flexGrow: 1, paddingVertical: 11},
+  buttons: {flexDirection: 'row', gap: SPACING.xl},
 });

@@ -9,6 +9,7 @@ import {
   type Occurrence,
 } from '../../domain/recurrence';
 import {useFormatter} from '../../hooks/useFormatter';
+import {useLayoutSize} from '../../hooks/useLayoutSize';
 import {createThemedStyles} from '../../hooks/useTheme';
 
 type OccurrenceRowProps = {
@@ -24,6 +25,7 @@ const OccurrenceRow = ({
 }: OccurrenceRowProps) => {
   const styles = useStyles();
   const formatter = useFormatter();
+  const {isCompact} = useLayoutSize();
   const {date, conflict} = occurrence;
   const title = formatter.formatDate(date, 'long');
   const subtitle = conflict
@@ -49,7 +51,8 @@ const OccurrenceRow = ({
         titleColor={isChecked ? 'text' : 'textMuted'}
         subtitle={subtitle}
         trailing={
-          !isChecked && (
+          !isChecked &&
+          !isCompact && (
             <Tag label="Skipped" tone={conflict ? 'danger' : 'neutral'} />
           )
         }

@@ -1,4 +1,4 @@
-import AppText from '../../components/AppText';
+import DisabledReason from '../../components/DisabledReason';
 import {selectIsOffline} from '../../store/device/selectors';
 import {useAppSelector} from '../../store/hooks';
 import OnlineButton from '../Common/OnlineButton';
@@ -32,11 +32,6 @@ const SaveButton = (props: SaveButtonProps) => {
   const disabledReason = getDisabledReason(props);
   return (
     <>
-      {disabledReason !== null && !isOffline && (
-        <AppText variant="detail" color="textMuted" isCentered>
-          {disabledReason}
-        </AppText>
-      )}
       <OnlineButton
         label={label}
         offlineReason="Booking needs a connection."
@@ -44,6 +39,9 @@ const SaveButton = (props: SaveButtonProps) => {
         isDisabled={disabledReason !== null}
         isLoading={isLoading}
       />
+      {disabledReason !== null && !isOffline && (
+        <DisabledReason text={disabledReason} />
+      )}
     </>
   );
 };

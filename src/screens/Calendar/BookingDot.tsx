@@ -18,8 +18,8 @@ const BookingDot = ({status, color}: BookingDotProps) => (
 export default BookingDot;
 
 const styles = StyleSheet.create({
-  dot: {width: 7, height: 7, borderRadius: RADIUS.pill},
+  dot: {width: 6, height: 6, borderRadius: RADIUS.pill},
   confirmed: {},
-  pending: {borderWidth: 1.5},
+  pending: {borderWidth: 1.25},
   cancelled: {height: 2},
 });

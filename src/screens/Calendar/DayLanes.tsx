@@ -17,9 +17,9 @@ import type {CalendarActions, Frame} from './types';
 
 const PRESS_PRECISION_MINUTES = 30;
 /** The height that a segment's text needs at most. */
-const TEXT_MINUTES = 120;
-/** A segment this long can fill the screen with its start out of view. */
-const LONG_SEGMENT_MINUTES = 360;
+const TEXT_MINUTES = {booking: 120, block: 45};
+/** A booking this long can fill the screen with its start out of view. */
+const LONG_BOOKING_MINUTES = 360;
 
 type DayLanesProps = {
   date: LocalDate;
@@ -49,10 +49,11 @@ const DayLanes = ({
     height: (segment.endMinute - segment.startMinute) * minuteHeight - 1,
   });
 
-  const getTextOffset = ({startMinute, endMinute}: Segment): number =>
-    endMinute - startMinute >= LONG_SEGMENT_MINUTES
+  const getTextOffset = ({kind, startMinute, endMinute}: Segment): number =>
+    kind === 'block' ||
+    (kind === 'booking' && endMinute - startMinute >= LONG_BOOKING_MINUTES)
       ? Math.max(
-          Math.min(topMinute, endMinute - TEXT_MINUTES) - startMinute,
+          Math.min(topMinute, endMinute - TEXT_MINUTES[kind]) - startMinute,
           0,
         ) * minuteHeight
       : 0;

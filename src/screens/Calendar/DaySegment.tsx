@@ -21,7 +21,7 @@ const MIN_WRAPPING_WIDTH = 76;
 const MIN_DETAIL_WIDTH = 56;
 
 type DaySegmentProps = SegmentProps & {
-  /** Moves the text down, into the part of a long segment that is on screen. */
+  /** Moves the text down, into the part of the segment that is on screen. */
   textOffset: number;
 };
 
@@ -31,7 +31,8 @@ const DaySegment = ({textOffset, ...props}: DaySegmentProps) => {
   const {fontScale} = useLayoutSize();
   const {segment, space, frame} = props;
   const lineCount = Math.floor(
-    (frame.height / fontScale - SPACING.sm) / TYPOGRAPHY.caption.lineHeight,
+    ((frame.height - textOffset) / fontScale - SPACING.sm) /
+      TYPOGRAPHY.caption.lineHeight,
   );
   const isShort = lineCount < 2;
   const bodyStyle = [

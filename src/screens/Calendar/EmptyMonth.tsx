@@ -3,22 +3,26 @@ import WallCalendarIllustration from '../../assets/WallCalendarIllustration';
 import AppText from '../../components/AppText';
 import {SPACING} from '../../constants/theme';
 import {canCreateBooking} from '../../domain/permissions';
+import {useLayoutSize} from '../../hooks/useLayoutSize';
 import {useWorkspace} from '../../hooks/useWorkspace';
 
 type EmptyMonthProps = {monthName: string; hasHiddenBookings: boolean};
 
 /** Lower than `EmptyState`, so that it shows under the grid without scrolling. */
 const EmptyMonth = ({monthName, hasHiddenBookings}: EmptyMonthProps) => {
+  const {hasLargeText} = useLayoutSize();
   const emptyMessage = canCreateBooking(useWorkspace().member)
     ? 'Tap a day to see its hours, or + to take a booking.'
     : 'Bookings for this month will show here.';
   return (
     <View style={styles.row}>
-      <View aria-hidden style={styles.illustration}>
-        <View style={styles.halfScale}>
-          <WallCalendarIllustration />
+      {!hasLargeText && (
+        <View aria-hidden style={styles.illustration}>
+          <View style={styles.halfScale}>
+            <WallCalendarIllustration />
+          </View>
         </View>
-      </View>
+      )}
       <View style={styles.texts}>
         <AppText role="heading" variant="subheading">
           {hasHiddenBookings

@@ -8,7 +8,7 @@ import {
 import {ScrollView, View} from 'react-native';
 import AppText from '../../components/AppText';
 import {FLOATING_BUTTON_CLEARANCE} from '../../components/FloatingButton';
-import {RADIUS, SPACING} from '../../constants/theme';
+import {MAX_PINNED_FONT_SCALE, RADIUS, SPACING} from '../../constants/theme';
 import type {LocalDate} from '../../domain/time/localDates';
 import {createThemedStyles} from '../../hooks/useTheme';
 import {selectIsOffline} from '../../store/device/selectors';
@@ -56,7 +56,10 @@ const GridScrollView = ({
       </ScrollView>
       {hasBookingHint && !isOffline && (
         <View style={styles.hint}>
-          <AppText variant="detail" color="textMuted">
+          <AppText
+            variant="detail"
+            color="textMuted"
+            maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>
             Nothing booked. Press and hold a time to book it.
           </AppText>
         </View>

@@ -1,9 +1,9 @@
 import {Animated, StyleSheet, View} from 'react-native';
-import AppText from '../../components/AppText';
 import ColorDot from '../../components/ColorDot';
 import {SPACING} from '../../constants/theme';
 import type {Space} from '../../domain/types';
 import type {DayMetrics} from './gridMetrics';
+import GridText from './GridText';
 
 type LaneHeadersProps = {
   spaces: Space[];
@@ -30,18 +30,14 @@ const LaneHeaders = ({
         <View key={id} accessible style={[styles.header, {width: laneWidth}]}>
           <View style={styles.name}>
             <ColorDot color={color} />
-            <AppText variant="label" numberOfLines={1}>
+            <GridText variant="label" color="text">
               {name}
-            </AppText>
+            </GridText>
           </View>
           {(archived || capacity !== null) && (
-            <AppText
-              variant="caption"
-              color="textMuted"
-              numberOfLines={1}
-              style={styles.detail}>
+            <GridText style={styles.detail}>
               {archived ? 'Archived' : `up to ${capacity}`}
-            </AppText>
+            </GridText>
           )}
         </View>
       ))}

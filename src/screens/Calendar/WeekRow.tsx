@@ -98,6 +98,7 @@ const WeekRow = ({
           onPress={openDay}
           onLongPress={actions.bookSlot && bookPoint}
         />
+        {isToday && <WeekTimeMarker metrics={metrics} />}
         {bars.map(bar => (
           <WeekSegment
             key={`${bar.segment.kind} ${bar.segment.item.id}`}
@@ -108,7 +109,6 @@ const WeekRow = ({
             actions={actions}
           />
         ))}
-        {isToday && <WeekTimeMarker metrics={metrics} />}
       </View>
     </View>
   );

@@ -2,7 +2,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import {View, type StyleProp, type ViewStyle} from 'react-native';
 import AppText from '../../components/AppText';
 import Icon from '../../components/Icon';
-import {RADIUS, SPACING} from '../../constants/theme';
+import {MAX_PINNED_FONT_SCALE, RADIUS, SPACING} from '../../constants/theme';
 import type {Instant} from '../../domain/time/intervals';
 import {toWallTime} from '../../domain/time/zonedTime';
 import {useFormatter} from '../../hooks/useFormatter';
@@ -42,11 +42,17 @@ const OfflineBanner = ({style}: OfflineBannerProps) => {
     <View accessible role="alert" style={[styles.banner, style]}>
       <Icon icon={CloudOff} size={18} color="background" />
       <View style={styles.texts}>
-        <AppText variant="label" color="background">
+        <AppText
+          variant="label"
+          color="background"
+          maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>
           {OFFLINE_TEXT}
         </AppText>
         {lastSyncedAt !== null && (
-          <AppText variant="detail" color="background">
+          <AppText
+            variant="detail"
+            color="background"
+            maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>
             from {formatSyncTime(lastSyncedAt)}
           </AppText>
         )}

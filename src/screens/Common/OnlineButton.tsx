@@ -1,7 +1,7 @@
 import type {ComponentProps} from 'react';
 import {StyleSheet, View} from 'react-native';
-import AppText from '../../components/AppText';
 import Button from '../../components/Button';
+import DisabledReason from '../../components/DisabledReason';
 import {SPACING} from '../../constants/theme';
 import {selectIsOffline} from '../../store/device/selectors';
 import {useAppSelector} from '../../store/hooks';
@@ -21,11 +21,7 @@ const OnlineButton = ({
   return (
     <View style={[styles.container, style]}>
       <Button {...buttonProps} isDisabled={isDisabled || isOffline} />
-      {isOffline && (
-        <AppText variant="detail" color="textMuted" isCentered>
-          {offlineReason}
-        </AppText>
-      )}
+      {isOffline && <DisabledReason text={offlineReason} />}
     </View>
   );
 };
@@ -33,5 +29,5 @@ const OnlineButton = ({
 export default OnlineButton;
 
 const styles = StyleSheet.create({
-  container: {gap: SPACING.xs},
+  container: {gap: SPACING.sm},
 });

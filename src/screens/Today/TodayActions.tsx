@@ -2,8 +2,8 @@ import {useNavigation} from '@react-navigation/native';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Plus from 'lucide-react-native/icons/plus';
 import {StyleSheet, View} from 'react-native';
-import AppText from '../../components/AppText';
 import Button from '../../components/Button';
+import DisabledReason from '../../components/DisabledReason';
 import {SPACING} from '../../constants/theme';
 import {canCreateBooking} from '../../domain/permissions';
 import {useWorkspace} from '../../hooks/useWorkspace';
@@ -37,9 +37,7 @@ const TodayActions = ({onQuickBooking}: TodayActionsProps) => {
         />
       </View>
       {canBook && isOffline && (
-        <AppText variant="detail" color="textMuted" isCentered>
-          Booking needs a connection.
-        </AppText>
+        <DisabledReason text="Booking needs a connection." />
       )}
     </View>
   );
