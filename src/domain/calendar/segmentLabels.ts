@@ -1,5 +1,6 @@
 import {describeBooking} from '../bookingLabels';
 import {DAY_MS} from '../time/intervals';
+import {MINUTES_PER_DAY} from '../time/localDates';
 import type {TimeFormatter} from '../time/timeFormatter';
 import type {Block, Space} from '../types';
 import type {Segment, TurnaroundKind} from './segments';
@@ -15,11 +16,14 @@ export const getBlockTitle = ({reason}: Block): string => reason || 'Blocked';
 
 /** The times as they apply on the segment's own date. */
 export const formatSegmentTimes = (
-  {interval: {start, end}, startsEarlier, endsLater}: Segment,
+  {interval: {start, end}, startMinute, endMinute, startsEarlier}: Segment,
   {formatTime}: TimeFormatter,
 ): string => {
+  if (endMinute - startMinute === MINUTES_PER_DAY) {
+    return 'All day';
+  }
   if (startsEarlier) {
-    return endsLater ? 'All day' : `Until ${formatTime(end)}`;
+    return `Until ${formatTime(end)}`;
   }
   return end - start >= DAY_MS
     ? `From ${formatTime(start)}`

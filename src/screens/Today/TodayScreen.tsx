@@ -3,8 +3,10 @@ import {ScrollView, StyleSheet} from 'react-native';
 import TabHeader from '../../components/TabHeader';
 import {CONTENT_COLUMN, SPACING} from '../../constants/theme';
 import {isActiveBooking} from '../../domain/conflicts';
+import {canCreateBooking, canEditPayments} from '../../domain/permissions';
 import {getDayInterval} from '../../domain/time/zonedTime';
 import {useFormatter} from '../../hooks/useFormatter';
+import {useLayoutSize} from '../../hooks/useLayoutSize';
 import {useSchedule} from '../../hooks/useSchedule';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import {selectToday} from '../../store/cache/selectors';
@@ -19,15 +21,21 @@ import SearchButton from '../Search/SearchButton';
 import EmptyToday from './EmptyToday';
 import StatusCounts from './StatusCounts';
 import TodayActions from './TodayActions';
+import TodayBlocks from './TodayBlocks';
 import TodayEvents from './TodayEvents';
 
 const TodayScreen = () => {
-  const {workspace} = useWorkspace();
+  const {workspace, member} = useWorkspace();
+  const {isCompact} = useLayoutSize();
   const {formatDate} = useFormatter();
   const today = useAppSelector(selectToday);
   const {schedule} = useSchedule(getDayInterval(today, workspace.timeZone));
   const [isQuickBookingOpen, setIsQuickBookingOpen] = useState(false);
   const bookings = schedule.bookings.filter(isActiveBooking);
+  const hasEvents = bookings.length > 0;
+  const canChangeBookings = canCreateBooking(member) || canEditPayments(member);
+  const areAssignmentsFirst = member.role === 'staff';
+  const counts = <StatusCounts bookings={bookings} />;
   const actions = (
     <TodayActions onQuickBooking={() => setIsQuickBookingOpen(true)} />
   );
@@ -38,7 +46,7 @@ const TodayScreen = () => {
         overline={workspace.name}
         title={formatDate(today, 'long')}
         actions={<SearchButton />}>
-        <StatusCounts bookings={bookings} />
+        {!isCompact && counts}
       </TabHeader>
       <ScrollView
         // The reminder sheet is a descendant, and would lose its first tap to closing the keyboard.
@@ -46,20 +54,15 @@ const TodayScreen = () => {
         refreshControl={<SyncRefreshControl />}
         contentContainerStyle={styles.content}>
         <OfflineBanner />
-        {bookings.length === 0 ? (
-          <>
-            <NeedsAttentionCard />
-            <EmptyToday>{actions}</EmptyToday>
-          </>
-        ) : (
-          <>
-            {actions}
-            <NeedsAttentionCard />
-            <TodayEvents bookings={bookings} />
-          </>
-        )}
+        {isCompact && hasEvents && counts}
+        {hasEvents && actions}
+        {canChangeBookings && <NeedsAttentionCard />}
+        {areAssignmentsFirst && <TodayAssignments />}
+        {hasEvents && <TodayEvents bookings={bookings} />}
+        <TodayBlocks blocks={schedule.blocks} />
+        {!hasEvents && <EmptyToday>{actions}</EmptyToday>}
         <TodayReminders />
-        <TodayAssignments />
+        {!areAssignmentsFirst && <TodayAssignments />}
       </ScrollView>
       {isQuickBookingOpen && (
         <QuickBookingSheet onClose={() => setIsQuickBookingOpen(false)} />
