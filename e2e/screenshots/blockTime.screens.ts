@@ -32,4 +32,7 @@ test('a block', async ({page, captureScreen}) => {
   await captureScreen('block-detail');
   await pressButton(page, /^Remove /);
   await captureScreen('block-remove');
+  await pressButton(page, 'Keep it');
+  await page.context().setOffline(true);
+  await captureScreen('block-offline');
 });

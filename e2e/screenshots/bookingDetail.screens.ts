@@ -1,18 +1,22 @@
-import {createTestBooking} from '../../dev/apiFixtures';
+import {createTestBooking, createTestVenue} from '../../dev/apiFixtures';
 import {deleteBooking, updateBooking} from '../../src/api/bookings';
-import {getDemoAccount, openToday} from '../support/app';
+import {createSeries} from '../../src/api/series';
+import {getConnection, getDemoAccount, openToday} from '../support/app';
 import {
   cancelOpenBooking,
   openNewBooking,
+  pressMenuAction,
   recordDeposit,
 } from '../support/bookingDetail';
 import {getButton, pressButton, typeText} from '../support/interactions';
-import {failRequests, test} from './capture';
+import {failRequests, scrollToHeading, stallRequests, test} from './capture';
 
 test('Booking detail', async ({page, captureScreen}) => {
   await openToday(page, getDemoAccount());
   await pressButton(page, /^Amara & Tom, Main Hall/);
   await captureScreen('detail');
+  await scrollToHeading(page, 'Payment');
+  await captureScreen('detail-scrolled');
   await pressButton(page, 'Mark Fully Paid');
   await captureScreen('detail-full-payment');
   await pressButton(page, 'Close');
@@ -46,6 +50,46 @@ test('deposit and version mismatch', async ({page, captureScreen}) => {
   await pressButton(page, 'Save deposit');
   await getButton(page, 'Reload').waitFor();
   await captureScreen('detail-changed');
+});
+
+test('a booking that is not cached', async ({page, captureScreen}) => {
+  const bookingUrl = /\/bookings\/[\da-f-]{36}$/;
+  const venue = await createTestVenue(getConnection());
+  await createTestBooking(venue, {
+    start: '2025-03-01T14:00:00Z',
+    end: '2025-03-01T16:00:00Z',
+  });
+  await openToday(page, venue);
+  await pressButton(page, 'Search');
+  await typeText(page, 'Name, phone, email or notes', 'Priya');
+  await failRequests(page, bookingUrl);
+  await pressButton(page, /^Priya Nair, Main/);
+  await getButton(page, 'Retry').waitFor();
+  await captureScreen('detail-error');
+  await stallRequests(page, bookingUrl);
+  await pressButton(page, 'Retry');
+  await captureScreen('detail-loading');
+});
+
+test('a series, and saving', async ({page, captureScreen}) => {
+  const venue = await createTestVenue(getConnection());
+  await createSeries(venue.client, venue.workspaceId, {
+    spaceId: venue.spaceIds[0],
+    start: '2027-06-12T14:00:00Z',
+    end: '2027-06-12T16:00:00Z',
+    clientName: 'Tots club',
+    guestCount: 18,
+    recurrence: {frequency: 'weekly', occurrenceCount: 4},
+  });
+  await openToday(page, venue);
+  await pressButton(page, /^Tots club, Main/);
+  await pressMenuAction(page, 'Cancel booking');
+  await getButton(page, 'Keep booking').waitFor();
+  await captureScreen('detail-series-cancel');
+  await pressButton(page, 'Keep booking');
+  await stallRequests(page, /confirm$/);
+  await pressButton(page, /^Confirm/);
+  await captureScreen('detail-saving');
 });
 
 test('long text, a failed history and offline', async ({

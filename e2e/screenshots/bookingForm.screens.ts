@@ -8,7 +8,7 @@ import {
   pressButton,
   typeText,
 } from '../support/interactions';
-import {failRequests, test} from './capture';
+import {failRequests, stallRequests, test} from './capture';
 
 test('Quick Booking', async ({page, captureScreen}) => {
   await openToday(page, getDemoAccount());
@@ -36,6 +36,18 @@ test('Quick Booking', async ({page, captureScreen}) => {
   await captureScreen('form-save-error');
   await pressButton(page, 'Close');
   await captureScreen('form-discard');
+});
+
+test('invalid fields, and saving', async ({page, captureScreen}) => {
+  await openToday(page, getDemoAccount());
+  await pressButton(page, 'Quick Booking');
+  await stallRequests(page, /bookings$/);
+  await pressButton(page, 'Save booking');
+  await captureScreen('form-invalid');
+  await typeText(page, 'Client name', 'Sofia Marín');
+  await typeText(page, 'Guests', '400');
+  await pressButton(page, 'Save booking');
+  await captureScreen('form-saving');
 });
 
 test('Repeat', async ({page, captureScreen}) => {

@@ -33,3 +33,12 @@ export const failRequests = (page: Page, url: RegExp) =>
       json: {code: 'internal_error', message: 'Internal server error'},
     }),
   );
+
+export const scrollToHeading = (page: Page, name: string | RegExp) =>
+  page
+    .getByRole('heading', {name, exact: true})
+    .last()
+    .evaluate(heading => {
+      heading.style.scrollMarginTop = '16px';
+      heading.scrollIntoView();
+    });

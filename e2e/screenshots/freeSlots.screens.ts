@@ -6,13 +6,15 @@ import {
   pressButton,
   typeText,
 } from '../support/interactions';
-import {test} from './capture';
+import {scrollToHeading, test} from './capture';
 
 test('Find a free slot', async ({page, captureScreen}) => {
   await openFreeSlots(page, getDemoAccount());
   await captureScreen('free-slots');
   await searchSaturdayEvenings(page, '60');
   await captureScreen('free-slots-filtered');
+  await scrollToHeading(page, /^Saturday\D+12\b/);
+  await captureScreen('free-slots-results');
   await typeText(page, 'Guests', '900');
   await getButton(page, 'Start again').scrollIntoViewIfNeeded();
   await captureScreen('free-slots-empty');
