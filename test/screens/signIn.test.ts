@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {Keyboard} from 'react-native';
 import {DEV_CODE} from '../../dev/testLogins';
 import {FakeServer} from '../fakeServer/FakeServer';
 import {HttpError} from '../fakeServer/routing';
@@ -46,6 +47,16 @@ describe('sign-in', () => {
 
     expect(screen.getByText(/unavailable right now/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Email')).toHaveDisplayValue('jo@example.com');
+  });
+
+  test('shows a toast at the top while the keyboard is open', async () => {
+    const isVisible = jest.spyOn(Keyboard, 'isVisible').mockReturnValue(true);
+    server.failNextRequest(/auth\/code/, 'lostResponse');
+
+    await requestCode();
+    isVisible.mockRestore();
+
+    expect(screen.getByTestId('toastAnimatedContainer')).toHaveStyle({top: 0});
   });
 
   test('shows the server’s refusal of the email beside the field', async () => {

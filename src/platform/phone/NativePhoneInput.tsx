@@ -1,8 +1,9 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import {StyleSheet} from 'react-native';
+import {Platform, StyleSheet} from 'react-native';
 import PhoneNumberInput, {
   type PhoneInputProps as LibraryProps,
 } from 'react-native-phone-number-input';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {SPACING} from '../../constants/theme';
 import {useTheme} from '../../hooks/useTheme';
 import type {PhoneInputProps} from '../types';
@@ -18,6 +19,16 @@ const NativePhoneInput = ({
   inputProps,
 }: PhoneInputProps) => {
   const {isDark, colors} = useTheme();
+  const {top, bottom} = useSafeAreaInsets();
+  // The country list keeps clear of the system bars on iOS only.
+  const modalProps =
+    Platform.OS === 'android'
+      ? {
+          backdropColor: colors.surface,
+          style: {paddingTop: top, paddingBottom: bottom},
+        }
+      : {};
+
   return (
     <PhoneNumberInput
       layout="second"
@@ -28,7 +39,7 @@ const NativePhoneInput = ({
         onChange({...entry, countryCode: country.cca2})
       }
       withDarkTheme={isDark}
-      countryPickerProps={COUNTRY_PICKER_PROPS}
+      countryPickerProps={{...COUNTRY_PICKER_PROPS, modalProps}}
       renderDropdownImage={<ChevronDown size={16} color={colors.textMuted} />}
       textInputProps={{placeholder: '', ...inputProps}}
       containerStyle={styles.container}

@@ -34,12 +34,12 @@ const copyToCache = async (
 /** Offers every file: providers disagree on the media types of CSV and ICS. */
 export const pickFile = async (): Promise<PickedFile | null> => {
   try {
-    const [document] = await pick();
-    const name = document.name ?? DEFAULT_FILE_NAME;
+    const [response] = await pick();
+    const name = response.name ?? DEFAULT_FILE_NAME;
     return {
       name,
-      sizeBytes: document.size,
-      createPart: () => copyToCache(document, name),
+      sizeBytes: response.size,
+      createPart: () => copyToCache(response, name),
     };
   } catch (error) {
     if (

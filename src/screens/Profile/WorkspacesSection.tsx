@@ -36,7 +36,7 @@ const WorkspacesSection = () => {
           subtitle={ROLE_LABELS[role]}
           value={isOffline ? 'Needs a connection' : 'Switch'}
           leading={<Avatar name={workspaceName} />}
-          // A workspace without a saved cache could not load, and would offer no way back.
+          // A workspace without a saved cache could not load.
           isDisabled={isOffline}
           onPress={() => dispatch(workspaceSelected(workspaceId))}
         />

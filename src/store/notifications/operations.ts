@@ -6,7 +6,7 @@ import type {Saga} from '../effects';
 import {selectUserId} from '../session/selectors';
 import {workspaceSelected} from '../session/slice';
 
-/** Returns false offline when the workspace has no cache: it could not load or be left again. */
+/** Returns false offline when the workspace has no cache, since it could not load. */
 export function* enterReminderWorkspace({
   workspaceId,
 }: Reminder): Saga<boolean> {
