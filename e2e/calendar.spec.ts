@@ -58,6 +58,19 @@ test('a new booking appears in Day as pending', async ({page}) => {
   );
 });
 
+test('Day scrolls to an evening booking that is made on an empty date', async ({
+  page,
+}) => {
+  await openEmptyCalendar(page);
+  await pressButton(page, 'Monday 14 June');
+  await pressButton(page, 'Quick Booking');
+  await fillQuickBooking(page, {start: '20:00', end: '23:00'});
+
+  await pressButton(page, 'Save booking');
+
+  await expect(getButton(page, /^Sofia Marín, Main/)).toBeInViewport();
+});
+
 test('a date that is blocked for all spaces cannot be booked', async ({
   page,
 }) => {

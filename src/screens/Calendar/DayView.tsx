@@ -72,6 +72,7 @@ const DayView = ({date, schedule, actions}: CalendarViewProps) => {
       <GridScrollView
         date={date}
         initialOffset={topMinute * minuteHeight}
+        isBlank={!isToday && segments.length === 0}
         hasBookingHint={
           !!actions.bookSlot && segments.length + hiddenBookingCount === 0
         }>

@@ -16,8 +16,10 @@ import {useAppSelector} from '../../store/hooks';
 
 type GridScrollViewProps = {
   date: LocalDate;
-  /** Applied when `date` changes. A change to the bookings leaves the user's scrolling alone. */
+  /** Applied when `date` or `isBlank` changes. Any other change leaves the user's scrolling alone. */
   initialOffset: number;
+  /** True while the grid has nothing to scroll to. */
+  isBlank?: boolean;
   /** Explains the long press, over a grid that has nothing else to show. */
   hasBookingHint: boolean;
   onHeightChange?: (height: number) => void;
@@ -27,6 +29,7 @@ type GridScrollViewProps = {
 const GridScrollView = ({
   date,
   initialOffset,
+  isBlank = false,
   hasBookingHint,
   onHeightChange,
   children,
@@ -41,7 +44,7 @@ const GridScrollView = ({
   );
   useEffect(() => {
     scrollToInitialOffset();
-  }, [date, isLaidOut]);
+  }, [date, isBlank, isLaidOut]);
 
   return (
     <View style={styles.container}>
