@@ -1,9 +1,10 @@
 import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+import type {LocalDate} from '../domain/time/localDates';
 
 export type TabParamList = {
   Today: undefined;
-  Calendar: undefined;
+  Calendar: {date: LocalDate} | undefined;
   Reminders: undefined;
   Settings: undefined;
 };

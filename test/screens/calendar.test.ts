@@ -39,6 +39,28 @@ describe('navigation', () => {
     expect(getPeriodTitle()).toBe('June 2027');
   });
 
+  test('the Calendar button on Today returns from another month', async () => {
+    await launchSignedInApp();
+    await pressButton('Calendar');
+    await openApril();
+    await pressControl('tab', 'Today');
+
+    await pressButton('Calendar');
+
+    expect(getPeriodTitle()).toBe('June 2027');
+  });
+
+  test('the Calendar tab keeps the month that it showed', async () => {
+    await launchSignedInApp();
+    await pressButton('Calendar');
+    await openApril();
+    await pressControl('tab', 'Today');
+
+    await pressControl('tab', 'Calendar');
+
+    expect(getPeriodTitle()).toBe('April 2027');
+  });
+
   test('a tap on a day of Month opens Day', async () => {
     await launchCalendar('Month');
 

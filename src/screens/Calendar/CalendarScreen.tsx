@@ -1,10 +1,12 @@
-import {useState} from 'react';
+import type {BottomTabScreenProps} from '@react-navigation/bottom-tabs';
+import {useEffect, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import FloatingButton from '../../components/FloatingButton';
 import {SPACING} from '../../constants/theme';
 import type {CalendarPosition} from '../../domain/calendar/periods';
 import {canCreateBooking} from '../../domain/permissions';
 import {useWorkspace} from '../../hooks/useWorkspace';
+import type {TabParamList} from '../../navigation/types';
 import {selectToday} from '../../store/cache/selectors';
 import {selectIsOffline} from '../../store/device/selectors';
 import {useAppSelector} from '../../store/hooks';
@@ -17,7 +19,9 @@ import GoToDateSheet from './GoToDateSheet';
 import PeriodView from './PeriodView';
 import type {CalendarSheet} from './types';
 
-const CalendarScreen = () => {
+type CalendarScreenProps = BottomTabScreenProps<TabParamList, 'Calendar'>;
+
+const CalendarScreen = ({route: {params}}: CalendarScreenProps) => {
   const {member} = useWorkspace();
   const today = useAppSelector(selectToday);
   const isOffline = useAppSelector(selectIsOffline);
@@ -27,6 +31,12 @@ const CalendarScreen = () => {
   });
   const [sheet, setSheet] = useState<CalendarSheet | null>(null);
   const closeSheet = (): void => setSheet(null);
+
+  useEffect(() => {
+    if (params) {
+      setPosition(({view}) => ({view, date: params.date}));
+    }
+  }, [params]);
 
   return (
     <>

@@ -7,6 +7,7 @@ import DisabledReason from '../../components/DisabledReason';
 import {SPACING} from '../../constants/theme';
 import {canCreateBooking} from '../../domain/permissions';
 import {useWorkspace} from '../../hooks/useWorkspace';
+import {selectToday} from '../../store/cache/selectors';
 import {selectIsOffline} from '../../store/device/selectors';
 import {useAppSelector} from '../../store/hooks';
 
@@ -15,6 +16,7 @@ type TodayActionsProps = {onQuickBooking: () => void};
 const TodayActions = ({onQuickBooking}: TodayActionsProps) => {
   const navigation = useNavigation();
   const canBook = canCreateBooking(useWorkspace().member);
+  const today = useAppSelector(selectToday);
   const isOffline = useAppSelector(selectIsOffline);
   return (
     <View style={styles.container}>
@@ -32,7 +34,12 @@ const TodayActions = ({onQuickBooking}: TodayActionsProps) => {
           label="Calendar"
           icon={CalendarDays}
           variant="secondary"
-          onPress={() => navigation.navigate('Tabs', {screen: 'Calendar'})}
+          onPress={() =>
+            navigation.navigate('Tabs', {
+              screen: 'Calendar',
+              params: {date: today},
+            })
+          }
           style={styles.button}
         />
       </View>
