@@ -163,6 +163,16 @@ describe('My assignments', () => {
     expect(screen.queryByText('My assignments')).toBeNull();
   });
 
+  test('staff see their assignments above the day’s events', async () => {
+    await launchWithWorkers({
+      member: {role: 'staff'},
+      bookings: [buildOwnBooking('2027-06-12')],
+    });
+
+    const [firstHeading] = screen.getAllByText(/^(Events|My assignments)$/);
+    expect(firstHeading).toHaveTextContent('My assignments');
+  });
+
   test.each([
     ['an ended booking', buildOwnBooking('2027-06-11')],
     [

@@ -77,7 +77,7 @@ const NeedsAttentionScreen = ({navigation}: ScreenProps<'NeedsAttention'>) => {
               <AppText variant="detail" color="textMuted">
                 {isBalanceList
                   ? `${formatMoney(dueAmount)} is overdue, or due within ${ATTENTION_DAYS} days.`
-                  : `Pending for ${ATTENTION_DAYS} days, or close to the event.`}
+                  : `Pending bookings that start within ${ATTENTION_DAYS} days, or have waited that long.`}
               </AppText>
             )}
           </View>

@@ -3,7 +3,6 @@ import {ScrollView, StyleSheet} from 'react-native';
 import TabHeader from '../../components/TabHeader';
 import {CONTENT_COLUMN, SPACING} from '../../constants/theme';
 import {isActiveBooking} from '../../domain/conflicts';
-import {canCreateBooking, canEditPayments} from '../../domain/permissions';
 import {getDayInterval} from '../../domain/time/zonedTime';
 import {useFormatter} from '../../hooks/useFormatter';
 import {useLayoutSize} from '../../hooks/useLayoutSize';
@@ -33,7 +32,6 @@ const TodayScreen = () => {
   const [isQuickBookingOpen, setIsQuickBookingOpen] = useState(false);
   const bookings = schedule.bookings.filter(isActiveBooking);
   const hasEvents = bookings.length > 0;
-  const canChangeBookings = canCreateBooking(member) || canEditPayments(member);
   const areAssignmentsFirst = member.role === 'staff';
   const counts = <StatusCounts bookings={bookings} />;
   const actions = (
@@ -56,7 +54,7 @@ const TodayScreen = () => {
         <OfflineBanner />
         {isCompact && hasEvents && counts}
         {hasEvents && actions}
-        {canChangeBookings && <NeedsAttentionCard />}
+        <NeedsAttentionCard />
         {areAssignmentsFirst && <TodayAssignments />}
         {hasEvents && <TodayEvents bookings={bookings} />}
         <TodayBlocks blocks={schedule.blocks} />
