@@ -1,6 +1,7 @@
+import range from 'lodash/range';
 import {POLL_INTERVAL_MS} from '../../src/store/sync/saga';
-import {advanceTime, launchApp} from '../support/app';
-import {selectView} from '../support/calendar';
+import {advanceTime, launchApp, launchSignedInApp} from '../support/app';
+import {listShownClients, selectView} from '../support/calendar';
 import {createCommitCounter} from '../support/commitCounter';
 import {buildBooking, buildTimes} from '../support/factories';
 import {pressControl} from '../support/interactions';
@@ -58,4 +59,10 @@ test('a booking on a date that no screen shows renders nothing', async () => {
     'cache/user-1/workspace-1/bookings/2027-06',
   );
   expect(onCommit).not.toHaveBeenCalled();
+});
+
+test('Today mounts only the first events of a busy day', async () => {
+  await launchSignedInApp({bookings: range(60).map(() => buildBooking())});
+
+  expect(listShownClients()).toHaveLength(10);
 });

@@ -3,6 +3,7 @@ import ListRow from '../../components/ListRow';
 import RowGroup from '../../components/RowGroup';
 import SectionHeader from '../../components/SectionHeader';
 import TextButton from '../../components/TextButton';
+import type {Reminder} from '../../domain/reminders/writes';
 import {joinDetails} from '../../domain/text';
 import {useAppSelector} from '../../store/hooks';
 import {
@@ -11,15 +12,18 @@ import {
 } from '../../store/reminders/selectors';
 import ReminderRow from './ReminderRow';
 import SyncProblems from './SyncProblems';
-import {useReminderSheet} from './useReminderSheet';
 
 const SHOWN_REMINDER_COUNT = 8;
 
-const TodayReminders = () => {
+type TodayRemindersProps = {
+  onAdd: () => void;
+  onOpen: (reminder: Reminder) => void;
+};
+
+const TodayReminders = ({onAdd, onOpen}: TodayRemindersProps) => {
   const navigation = useNavigation();
   const reminders = useAppSelector(selectRemindersDueToday);
   const earlierCount = useAppSelector(selectEarlierOpenCount);
-  const {sheet, openNewReminder, openReminder} = useReminderSheet();
   const hiddenCount = reminders.length - SHOWN_REMINDER_COUNT;
   const remainderText = joinDetails(
     hiddenCount > 0 && `${hiddenCount} more today`,
@@ -37,7 +41,7 @@ const TodayReminders = () => {
               <TextButton
                 label="Add"
                 accessibilityLabel="Add a reminder"
-                onPress={openNewReminder}
+                onPress={onAdd}
               />
             }
           />
@@ -47,7 +51,7 @@ const TodayReminders = () => {
                 key={reminder.id}
                 reminder={reminder}
                 isDateShown={false}
-                onOpen={openReminder}
+                onOpen={onOpen}
               />
             ))}
             {remainderText !== '' && (
@@ -62,7 +66,6 @@ const TodayReminders = () => {
           </RowGroup>
         </>
       )}
-      {sheet}
     </>
   );
 };

@@ -1,7 +1,5 @@
 import {useState} from 'react';
-import {ScrollView, StyleSheet} from 'react-native';
 import TabHeader from '../../components/TabHeader';
-import {CONTENT_COLUMN, SPACING} from '../../constants/theme';
 import {isActiveBooking} from '../../domain/conflicts';
 import {getDayInterval} from '../../domain/time/zonedTime';
 import {useFormatter} from '../../hooks/useFormatter';
@@ -13,15 +11,15 @@ import {useAppSelector} from '../../store/hooks';
 import TodayAssignments from '../Assignments/TodayAssignments';
 import QuickBookingSheet from '../BookingForm/QuickBookingSheet';
 import OfflineBanner from '../Common/OfflineBanner';
-import SyncRefreshControl from '../Common/SyncRefreshControl';
 import NeedsAttentionCard from '../NeedsAttention/NeedsAttentionCard';
 import TodayReminders from '../Reminders/TodayReminders';
+import {useReminderSheet} from '../Reminders/useReminderSheet';
 import SearchButton from '../Search/SearchButton';
 import EmptyToday from './EmptyToday';
 import StatusCounts from './StatusCounts';
 import TodayActions from './TodayActions';
 import TodayBlocks from './TodayBlocks';
-import TodayEvents from './TodayEvents';
+import TodayList from './TodayList';
 
 const TodayScreen = () => {
   const {workspace, member} = useWorkspace();
@@ -30,6 +28,7 @@ const TodayScreen = () => {
   const today = useAppSelector(selectToday);
   const {schedule} = useSchedule(getDayInterval(today, workspace.timeZone));
   const [isQuickBookingOpen, setIsQuickBookingOpen] = useState(false);
+  const {sheet, openNewReminder, openReminder} = useReminderSheet();
   const bookings = schedule.bookings.filter(isActiveBooking);
   const hasEvents = bookings.length > 0;
   const areAssignmentsFirst = member.role === 'staff';
@@ -46,22 +45,27 @@ const TodayScreen = () => {
         actions={<SearchButton />}>
         {!isCompact && counts}
       </TabHeader>
-      <ScrollView
-        // The reminder sheet is a descendant, and would lose its first tap to closing the keyboard.
-        keyboardShouldPersistTaps="handled"
-        refreshControl={<SyncRefreshControl />}
-        contentContainerStyle={styles.content}>
-        <OfflineBanner />
-        {isCompact && hasEvents && counts}
-        {hasEvents && actions}
-        <NeedsAttentionCard />
-        {areAssignmentsFirst && <TodayAssignments />}
-        {hasEvents && <TodayEvents bookings={bookings} />}
-        <TodayBlocks blocks={schedule.blocks} />
-        {!hasEvents && <EmptyToday>{actions}</EmptyToday>}
-        <TodayReminders />
-        {!areAssignmentsFirst && <TodayAssignments />}
-      </ScrollView>
+      <TodayList
+        bookings={bookings}
+        header={
+          <>
+            <OfflineBanner />
+            {isCompact && hasEvents && counts}
+            {hasEvents && actions}
+            <NeedsAttentionCard />
+            {areAssignmentsFirst && <TodayAssignments />}
+          </>
+        }
+        footer={
+          <>
+            <TodayBlocks blocks={schedule.blocks} />
+            {!hasEvents && <EmptyToday>{actions}</EmptyToday>}
+            <TodayReminders onAdd={openNewReminder} onOpen={openReminder} />
+            {!areAssignmentsFirst && <TodayAssignments />}
+          </>
+        }
+      />
+      {sheet}
       {isQuickBookingOpen && (
         <QuickBookingSheet onClose={() => setIsQuickBookingOpen(false)} />
       )}
@@ -70,12 +74,3 @@ const TodayScreen = () => {
 };
 
 export default TodayScreen;
-
-const styles = StyleSheet.create({
-  content: {
-    ...CONTENT_COLUMN,
-    flexGrow: 1,
-    gap: SPACING.md,
-    padding: SPACING.lg,
-  },
-});

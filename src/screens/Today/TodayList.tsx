@@ -1,10 +1,11 @@
 import partition from 'lodash/partition';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import {useState} from 'react';
+import {useState, type ReactElement} from 'react';
+import {FlatList, View} from 'react-native';
 import SectionHeader from '../../components/SectionHeader';
 import TextButton from '../../components/TextButton';
-import {RADIUS, SPACING} from '../../constants/theme';
+import {CONTENT_COLUMN, RADIUS, SPACING} from '../../constants/theme';
 import {formatCount} from '../../domain/text';
 import {MINUTE_MS, type Instant} from '../../domain/time/intervals';
 import {formatDuration} from '../../domain/time/timeFormatter';
@@ -13,6 +14,7 @@ import {createThemedStyles} from '../../hooks/useTheme';
 import {selectNow} from '../../store/device/selectors';
 import {useAppSelector} from '../../store/hooks';
 import BookingCard from '../Common/BookingCard';
+import SyncRefreshControl from '../Common/SyncRefreshControl';
 
 const describeProgress = (
   unfinishedBookings: Booking[],
@@ -29,9 +31,14 @@ const describeProgress = (
     : 'All done for today';
 };
 
-type TodayEventsProps = {bookings: Booking[]};
+type TodayListProps = {
+  bookings: Booking[];
+  header: ReactElement;
+  footer: ReactElement;
+};
 
-const TodayEvents = ({bookings}: TodayEventsProps) => {
+/** The day's events, which scroll together with the other sections of Today. */
+const TodayList = ({bookings, header, footer}: TodayListProps) => {
   const styles = useStyles();
   const now = useAppSelector(selectNow);
   const [areFinishedShown, setAreFinishedShown] = useState(false);
@@ -44,7 +51,7 @@ const TodayEvents = ({bookings}: TodayEventsProps) => {
   const shownBookings =
     canFold && !areFinishedShown ? unfinishedBookings : bookings;
 
-  return (
+  const eventsHeader = (
     <>
       <SectionHeader
         title="Events"
@@ -59,16 +66,43 @@ const TodayEvents = ({bookings}: TodayEventsProps) => {
           style={styles.finishedToggle}
         />
       )}
-      {shownBookings.map(booking => (
-        <BookingCard key={booking.id} booking={booking} />
-      ))}
     </>
+  );
+
+  return (
+    <FlatList
+      data={shownBookings}
+      keyExtractor={booking => booking.id}
+      renderItem={({item}) => (
+        <View style={styles.row}>
+          <BookingCard booking={item} />
+        </View>
+      )}
+      windowSize={5}
+      // A block's sheet opens inside `footer`, and would close if the footer were detached.
+      removeClippedSubviews={false}
+      refreshControl={<SyncRefreshControl />}
+      contentContainerStyle={styles.content}
+      ListHeaderComponent={
+        <>
+          {header}
+          {bookings.length > 0 && eventsHeader}
+        </>
+      }
+      ListHeaderComponentStyle={styles.header}
+      ListFooterComponent={footer}
+      ListFooterComponentStyle={styles.footer}
+    />
   );
 };
 
-export default TodayEvents;
+export default TodayList;
 
 const useStyles = createThemedStyles(colors => ({
+  content: {...CONTENT_COLUMN, flexGrow: 1, padding: SPACING.lg},
+  header: {gap: SPACING.md},
+  row: {paddingTop: SPACING.md},
+  footer: {flexGrow: 1, gap: SPACING.md, paddingTop: SPACING.md},
   finishedToggle: {
     justifyContent: 'space-between',
     paddingHorizontal: SPACING.lg,
