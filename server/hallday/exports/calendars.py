@@ -1,9 +1,8 @@
 """Writes bookings as an iCalendar file."""
 
-from datetime import UTC, datetime, timedelta
+from datetime import timedelta
 
-from icalendar import Calendar, vText
-from icalendar.parser import Contentline
+from icalendar import Calendar, Event
 
 from hallday.bookings.models import BookingStatus
 from hallday.bookings.schemas import BookingResponse
@@ -17,7 +16,6 @@ EVENT_STATUSES: dict[BookingStatus, str] = {
     "cancelled": "CANCELLED",
 }
 REFRESH_INTERVAL = timedelta(minutes=30)
-CALENDAR_END = b"END:VCALENDAR\r\n"
 
 
 def build_description(booking: BookingResponse, include_private_details: bool) -> str:
@@ -27,34 +25,19 @@ def build_description(booking: BookingResponse, include_private_details: bool) -
     return "\n".join(filter(None, lines))
 
 
-def format_timestamp(instant: datetime) -> str:
-    return f"{instant.astimezone(UTC):%Y%m%dT%H%M%SZ}"
-
-
-def format_text_property(name: str, text: str) -> str:
-    """Escape `text` and fold its line."""
-    line = Contentline(f"{name}:{vText(text).to_ical().decode()}")  # type: ignore[no-untyped-call]
-    folded_line: bytes = line.to_ical()  # type: ignore[no-untyped-call]
-    return folded_line.decode()
-
-
-def format_event(booking: BookingResponse, space_name: str, description: str) -> bytes:
-    """Building and serializing an `icalendar.Event` takes several times as long."""
-    lines = [
-        "BEGIN:VEVENT",
-        f"UID:{booking.id}",
-        f"SEQUENCE:{booking.version}",
-        f"DTSTAMP:{format_timestamp(booking.updated_at)}",
-        f"DTSTART:{format_timestamp(booking.start)}",
-        f"DTEND:{format_timestamp(booking.end)}",
-        format_text_property("SUMMARY", booking.client_name),
-        format_text_property("LOCATION", space_name),
-        format_text_property("DESCRIPTION", description),
-        f"STATUS:{EVENT_STATUSES[booking.status]}",
-        f"{GUEST_COUNT_PROPERTY}:{booking.guest_count}",
-        "END:VEVENT\r\n",
-    ]
-    return "\r\n".join(lines).encode()
+def build_event(booking: BookingResponse, space_name: str, description: str) -> Event:
+    event = Event()
+    event.add("UID", str(booking.id))
+    event.add("SEQUENCE", booking.version)
+    event.add("DTSTAMP", booking.updated_at)
+    event.add("DTSTART", booking.start)
+    event.add("DTEND", booking.end)
+    event.add("SUMMARY", booking.client_name)
+    event.add("LOCATION", space_name)
+    event.add("DESCRIPTION", description)
+    event.add("STATUS", EVENT_STATUSES[booking.status])
+    event.add(GUEST_COUNT_PROPERTY, str(booking.guest_count))
+    return event
 
 
 def write_ics(data: ExportData, *, include_private_details: bool) -> bytes:
@@ -63,8 +46,10 @@ def write_ics(data: ExportData, *, include_private_details: bool) -> bytes:
     calendar.add("PRODID", "-//Hallday//Bookings//EN")
     calendar.calendar_name = " ".join(data.workspace.name.split())
     calendar.refresh_interval = REFRESH_INTERVAL
-    parts = [calendar.to_ical().removesuffix(CALENDAR_END)]
     for booking in data.bookings:
         description = build_description(booking, include_private_details)
-        parts.append(format_event(booking, data.space_names[booking.space_id], description))
-    return b"".join([*parts, CALENDAR_END])
+        calendar.add_component(
+            build_event(booking, data.space_names[booking.space_id], description)
+        )
+    content: bytes = calendar.to_ical()
+    return content

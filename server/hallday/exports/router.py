@@ -8,9 +8,8 @@ from fastapi import Query, Response
 
 from hallday.downloads import DOWNLOAD_HEADERS, DOWNLOAD_RESPONSES
 from hallday.exports.calendars import ICS_MEDIA_TYPE, write_ics
-from hallday.exports.csv_writer import write_csv
 from hallday.exports.queries import ExportData, load_export_data
-from hallday.exports.xlsx_writer import write_xlsx
+from hallday.exports.spreadsheets import write_csv, write_xlsx
 from hallday.members.permissions import can_manage_workspace, require_permission
 from hallday.time_range import RequestedRange
 from hallday.workspaces.dependencies import ReadContext, create_workspace_router
