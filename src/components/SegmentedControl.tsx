@@ -36,7 +36,11 @@ const SegmentedControl = <Value extends string>({
           aria-checked={option.value === value}
           hitSlop={{top: SPACING.xs, bottom: SPACING.xs}}
           onPress={() => onChange(option.value)}
-          style={[styles.segment, option.value === value && styles.selected]}>
+          style={[
+            styles.segment,
+            !isOnHeader && styles.equalWidth,
+            option.value === value && styles.selected,
+          ]}>
           <AppText
             variant="label"
             isCentered
@@ -63,12 +67,14 @@ const useStyles = createThemedStyles(colors => ({
   },
   headerTrack: {backgroundColor: colors.headerControl},
   segment: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     minHeight: 36,
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: 2,
     borderRadius: RADIUS.field - 3,
   },
+  equalWidth: {flexBasis: 0},
   selected: {backgroundColor: colors.surface, boxShadow: SHADOW.card},
 }));

@@ -1,7 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import type {ReactNode} from 'react';
-import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
+import {useState, type ReactNode} from 'react';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  View,
+  type ScrollViewProps,
+} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {CONTENT_COLUMN, SPACING} from '../constants/theme';
 import {useScrollContentStyle} from '../hooks/useScrollContentStyle';
@@ -10,8 +15,12 @@ import AppText from './AppText';
 import IconButton from './IconButton';
 import PinnedFooter from './PinnedFooter';
 
+const HEADING_SCROLL_OFFSET = 40;
+
 type StackScreenProps = {
   title?: string;
+  /** Replaces `title` once a heading at the top of `children` has scrolled away. */
+  scrolledTitle?: string;
   actions?: ReactNode;
   /** Pinned above the home bar and the keyboard. */
   footer?: ReactNode;
@@ -23,6 +32,7 @@ type StackScreenProps = {
 /** The frame of a pushed screen. */
 const StackScreen = ({
   title,
+  scrolledTitle,
   actions,
   footer,
   hasOwnScrolling = false,
@@ -32,6 +42,12 @@ const StackScreen = ({
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
   const contentStyle = useScrollContentStyle({hasFooter: !!footer});
+  const [isScrolled, setIsScrolled] = useState(false);
+  const shownTitle = isScrolled ? scrolledTitle : title;
+
+  const handleScroll: ScrollViewProps['onScroll'] = ({nativeEvent}) =>
+    setIsScrolled(nativeEvent.contentOffset.y > HEADING_SCROLL_OFFSET);
+
   return (
     <KeyboardAvoidingView
       behavior="padding"
@@ -43,13 +59,13 @@ const StackScreen = ({
           onPress={navigation.goBack}
         />
         <View style={styles.title}>
-          {title !== undefined && (
+          {shownTitle !== undefined && (
             <AppText
               role="heading"
               variant="heading"
               numberOfLines={1}
               maxFontSizeMultiplier={1.4}>
-              {title}
+              {shownTitle}
             </AppText>
           )}
         </View>
@@ -60,6 +76,8 @@ const StackScreen = ({
       ) : (
         <ScrollView
           keyboardShouldPersistTaps="handled"
+          onScroll={scrolledTitle === undefined ? undefined : handleScroll}
+          scrollEventThrottle={50}
           contentContainerStyle={[CONTENT_COLUMN, contentStyle]}>
           {children}
         </ScrollView>

@@ -89,7 +89,8 @@ const useStyles = createThemedStyles(colors => ({
     borderTopRightRadius: RADIUS.sheet,
     backgroundColor: colors.surface,
   },
-  fullHeight: {flex: 1},
+  // The height of the tallest phone: on a tablet, more would be empty.
+  fullHeight: {flex: 1, maxHeight: 880},
   header: {
     flexDirection: 'row',
     alignItems: 'center',

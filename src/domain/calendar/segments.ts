@@ -26,8 +26,7 @@ type TimedItem = {interval: Interval} & (
 /** Minutes on the wall clock, so that a time is on its line on the day of a clock change too. */
 export type MinuteRange = {startMinute: number; endMinute: number};
 
-export type Segment = TimedItem &
-  MinuteRange & {startsEarlier: boolean; endsLater: boolean};
+export type Segment = TimedItem & MinuteRange & {startsEarlier: boolean};
 
 export const getWallMinute = (instant: Instant, timeZone: string): number =>
   toMinuteOfDay(toWallTime(instant, timeZone).time);
@@ -80,7 +79,6 @@ export const clipItemsToDate = (
       ...item,
       ...toMinuteRange(item.interval, day, timeZone),
       startsEarlier: item.interval.start < day.start,
-      endsLater: item.interval.end > day.end,
     }));
 };
 

@@ -53,6 +53,9 @@ const BlockTimeSheet = ({date, onClose}: BlockTimeSheetProps) => {
     hasConflicts && skipField.value && conflicts.freeDates.length > 0;
   const canSave =
     isPermitted && conflicts !== null && (!hasConflicts || isSkipping);
+  const correctionText = hasConflicts
+    ? 'Choose a time with no bookings.'
+    : 'Check the dates and times.';
 
   const saveBlocks = handleSubmit(async ({reason}) => {
     const result = await creation.save({
@@ -97,6 +100,7 @@ const BlockTimeSheet = ({date, onClose}: BlockTimeSheetProps) => {
             offlineReason="Blocking time needs a connection."
             onPress={saveBlocks}
             isDisabled={!canSave}
+            disabledReason={isPermitted && !canSave ? correctionText : null}
             isLoading={creation.isRunning}
           />
         </>

@@ -28,6 +28,7 @@ const BookingDetail = ({booking}: BookingDetailProps) => {
   const actions = useBookingActions(booking);
   return (
     <StackScreen
+      scrolledTitle={booking.clientName}
       actions={
         <>
           <EditBookingButton booking={booking} />

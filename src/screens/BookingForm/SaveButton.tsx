@@ -1,6 +1,3 @@
-import DisabledReason from '../../components/DisabledReason';
-import {selectIsOffline} from '../../store/device/selectors';
-import {useAppSelector} from '../../store/hooks';
 import OnlineButton from '../Common/OnlineButton';
 import type {SlotCheck} from './useSlotCheck';
 
@@ -25,25 +22,14 @@ const getDisabledReason = ({
   return conflict || !space ? 'Choose a free time or space to save.' : null;
 };
 
-/** Says why it is disabled, since the cause may be scrolled out of view. */
-const SaveButton = (props: SaveButtonProps) => {
-  const {label, isLoading, onPress} = props;
-  const isOffline = useAppSelector(selectIsOffline);
-  const disabledReason = getDisabledReason(props);
-  return (
-    <>
-      <OnlineButton
-        label={label}
-        offlineReason="Booking needs a connection."
-        onPress={onPress}
-        isDisabled={disabledReason !== null}
-        isLoading={isLoading}
-      />
-      {disabledReason !== null && !isOffline && (
-        <DisabledReason text={disabledReason} />
-      )}
-    </>
-  );
-};
+const SaveButton = (props: SaveButtonProps) => (
+  <OnlineButton
+    label={props.label}
+    offlineReason="Booking needs a connection."
+    disabledReason={getDisabledReason(props)}
+    onPress={props.onPress}
+    isLoading={props.isLoading}
+  />
+);
 
 export default SaveButton;

@@ -9,7 +9,12 @@ import IconButton from '../../components/IconButton';
 import SegmentedControl from '../../components/SegmentedControl';
 import TabHeader from '../../components/TabHeader';
 import Touchable from '../../components/Touchable';
-import {MIN_TOUCH_SIZE, RADIUS, SPACING} from '../../constants/theme';
+import {
+  MAX_PINNED_FONT_SCALE,
+  MIN_TOUCH_SIZE,
+  RADIUS,
+  SPACING,
+} from '../../constants/theme';
 import {
   formatPeriod,
   getPeriod,
@@ -25,7 +30,6 @@ import {useWorkspace} from '../../hooks/useWorkspace';
 import {selectToday} from '../../store/cache/selectors';
 import {useAppSelector} from '../../store/hooks';
 import SearchButton from '../Search/SearchButton';
-import {MAX_GRID_FONT_SCALE} from './gridMetrics';
 import type {CalendarControlProps} from './types';
 
 const VIEW_OPTIONS = [
@@ -62,7 +66,7 @@ const CalendarHeader = ({
           <AppText
             variant={hasSmallTitle ? 'heading' : 'title'}
             color="onHeader"
-            maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}>
+            maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>
             {title}
           </AppText>
           <Icon icon={ChevronDown} color="onHeader" />
@@ -78,7 +82,10 @@ const CalendarHeader = ({
               style={[styles.pill, styles.blockButton]}>
               <Icon icon={Ban} color="onHeader" />
               {!isCompact && (
-                <AppText variant="label" color="onHeader">
+                <AppText
+                  variant="label"
+                  color="onHeader"
+                  maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>
                   Block
                 </AppText>
               )}
@@ -90,7 +97,11 @@ const CalendarHeader = ({
         <View
           style={[
             styles.viewSwitch,
-            {flexBasis: MIN_VIEW_SWITCH_WIDTH * fontScale},
+            {
+              flexBasis:
+                MIN_VIEW_SWITCH_WIDTH *
+                Math.min(fontScale, MAX_PINNED_FONT_SCALE),
+            },
           ]}>
           <SegmentedControl
             isOnHeader
@@ -110,7 +121,10 @@ const CalendarHeader = ({
             aria-label="Go to today"
             onPress={() => onPositionChange({...position, date: today})}
             style={styles.todayButton}>
-            <AppText variant="label" color="onHeader">
+            <AppText
+              variant="label"
+              color="onHeader"
+              maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>
               Today
             </AppText>
           </Touchable>

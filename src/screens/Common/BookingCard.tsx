@@ -11,6 +11,7 @@ import {parseInterval} from '../../domain/time/intervals';
 import {getLastDate, toWallTime} from '../../domain/time/zonedTime';
 import type {Booking} from '../../domain/types';
 import {useFormatter} from '../../hooks/useFormatter';
+import {useLayoutSize} from '../../hooks/useLayoutSize';
 import {usePlatformServices} from '../../platform/PlatformContext';
 import {
   selectEventTypeById,
@@ -27,6 +28,7 @@ type BookingCardProps = {
 const BookingCard = ({booking}: BookingCardProps) => {
   const formatter = useFormatter();
   const {locale} = usePlatformServices();
+  const {isCompact} = useLayoutSize();
   const timeZone = useAppSelector(selectTimeZone);
   const space = useAppSelector(state =>
     selectSpaceById(state, booking.spaceId),
@@ -38,29 +40,38 @@ const BookingCard = ({booking}: BookingCardProps) => {
   const firstDate = toWallTime(interval.start, timeZone).date;
   const lastDate = getLastDate(interval, timeZone);
   const [firstNotesLine] = booking.notes.trim().split('\n');
+  const startText = formatter.formatTime(interval.start);
+  const endText = formatter.formatTime(interval.end);
+
+  const timeColumn = (
+    <View style={!locale.uses24HourClock && styles.twelveHourTimes}>
+      <AppText variant="subheading" isTabular>
+        {startText}
+      </AppText>
+      <AppText variant="detail" color="textMuted" isTabular>
+        {endText}
+      </AppText>
+    </View>
+  );
+  const timeLine = (
+    <AppText variant="subheading" isTabular>
+      {startText}–{endText}
+    </AppText>
+  );
+  const clientName = (
+    <AppText variant="bodyStrong" numberOfLines={2}>
+      {booking.clientName}
+    </AppText>
+  );
 
   return (
     <BookingCardFrame
       bookingId={booking.id}
       accessibilityLabel={describeBooking(booking, space, formatter)}
       spaceColor={space?.color}
-      leading={
-        <View style={!locale.uses24HourClock && styles.twelveHourTimes}>
-          <AppText variant="subheading" isTabular>
-            {formatter.formatTime(interval.start)}
-          </AppText>
-          <AppText variant="detail" color="textMuted" isTabular>
-            {formatter.formatTime(interval.end)}
-          </AppText>
-        </View>
-      }>
+      leading={!isCompact && timeColumn}>
       <View style={styles.titleRow}>
-        <AppText
-          variant="bodyStrong"
-          numberOfLines={2}
-          style={styles.clientName}>
-          {booking.clientName}
-        </AppText>
+        <View style={styles.title}>{isCompact ? timeLine : clientName}</View>
         <View style={styles.guests}>
           <Icon icon={Users} size={15} color="textMuted" />
           <AppText variant="detail" color="textMuted" isTabular>
@@ -68,6 +79,7 @@ const BookingCard = ({booking}: BookingCardProps) => {
           </AppText>
         </View>
       </View>
+      {isCompact && clientName}
       <AppText variant="detail" color="textMuted" numberOfLines={2}>
         {joinDetails(
           space?.name,
@@ -93,7 +105,7 @@ export default memo(BookingCard);
 const styles = StyleSheet.create({
   twelveHourTimes: {minWidth: 70},
   titleRow: {flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm},
-  clientName: {flex: 1},
+  title: {flex: 1},
   guests: {flexDirection: 'row', alignItems: 'center', gap: SPACING.xs},
   tags: {marginTop: 6},
 });

@@ -8,20 +8,24 @@ import {useAppSelector} from '../../store/hooks';
 
 type OnlineButtonProps = ComponentProps<typeof Button> & {
   offlineReason?: string;
+  /** Disables the button for another cause, which may be scrolled out of view. */
+  disabledReason?: string | null;
 };
 
 /** A button for a write that needs the server. Offline it is disabled and says why. */
 const OnlineButton = ({
   offlineReason = 'This needs a connection.',
+  disabledReason = null,
   isDisabled,
   style,
   ...buttonProps
 }: OnlineButtonProps) => {
   const isOffline = useAppSelector(selectIsOffline);
+  const reason = isOffline ? offlineReason : disabledReason;
   return (
     <View style={[styles.container, style]}>
-      <Button {...buttonProps} isDisabled={isDisabled || isOffline} />
-      {isOffline && <DisabledReason text={offlineReason} />}
+      <Button {...buttonProps} isDisabled={isDisabled || reason !== null} />
+      {reason !== null && <DisabledReason text={reason} />}
     </View>
   );
 };

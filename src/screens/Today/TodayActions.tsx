@@ -6,6 +6,7 @@ import Button from '../../components/Button';
 import DisabledReason from '../../components/DisabledReason';
 import {SPACING} from '../../constants/theme';
 import {canCreateBooking} from '../../domain/permissions';
+import {useLayoutSize} from '../../hooks/useLayoutSize';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import {selectToday} from '../../store/cache/selectors';
 import {selectIsOffline} from '../../store/device/selectors';
@@ -17,6 +18,7 @@ const TodayActions = ({onQuickBooking}: TodayActionsProps) => {
   const navigation = useNavigation();
   const canBook = canCreateBooking(useWorkspace().member);
   const today = useAppSelector(selectToday);
+  const {isCompact} = useLayoutSize();
   const isOffline = useAppSelector(selectIsOffline);
   return (
     <View style={styles.container}>
@@ -32,7 +34,7 @@ const TodayActions = ({onQuickBooking}: TodayActionsProps) => {
         )}
         <Button
           label="Calendar"
-          icon={CalendarDays}
+          icon={isCompact ? undefined : CalendarDays}
           variant="secondary"
           onPress={() =>
             navigation.navigate('Tabs', {
