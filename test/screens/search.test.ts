@@ -1,5 +1,6 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import range from 'lodash/range';
+import {AccessibilityInfo} from 'react-native';
 import type {Booking} from '../../src/domain/types';
 import {FIRST_PAGE_SIZE} from '../../src/hooks/usePagedData';
 import {SEARCH_DELAY_MS} from '../../src/screens/Search/SearchScreen';
@@ -65,6 +66,16 @@ test('shows one date label for two matches on one day', async () => {
   await searchFor('jose');
 
   expect(screen.getAllByText('Saturday 4 September')).toHaveLength(1);
+});
+
+test('announces the number of matches', async () => {
+  await openSearch([cachedBooking, uncachedBooking]);
+
+  await searchFor('jose');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    '2 bookings shown',
+  );
 });
 
 test('says when nothing matches', async () => {

@@ -54,6 +54,8 @@ const CodeField = ({label, type, onComplete, error, ref}: CodeFieldProps) => {
           maxLength: undefined,
           autoCapitalize: 'characters',
           autoCorrect: false,
+          caretHidden: true,
+          style: styles.input,
         }}
         theme={{
           containerStyle: styles.cells,
@@ -73,6 +75,8 @@ export default CodeField;
 
 const useStyles = createThemedStyles(colors => ({
   field: {gap: SPACING.sm},
+  // The library sets `opacity` 0 on Android, which hides the input from TalkBack.
+  input: {opacity: 0.02, color: 'transparent'},
   cells: {gap: SPACING.sm},
   cell: {
     flex: 1,

@@ -6,6 +6,8 @@ import PagingFooter from '../../components/PagingFooter';
 import SkeletonList from '../../components/SkeletonList';
 import TextButton from '../../components/TextButton';
 import type {BookingQuery} from '../../domain/search';
+import {formatCount} from '../../domain/text';
+import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {useScrollContentStyle} from '../../hooks/useScrollContentStyle';
 import {selectIsOffline} from '../../store/device/selectors';
 import {useAppSelector} from '../../store/hooks';
@@ -29,6 +31,7 @@ const SearchResults = ({
     useBookingSearch(query);
   const bookings =
     items?.filter(booking => booking.id !== excludedBookingId) ?? [];
+  useAnnouncement(items && `${formatCount(bookings.length, 'booking')} shown`);
 
   const cacheNotice = isOffline ? (
     <Notice
