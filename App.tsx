@@ -1,8 +1,8 @@
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {Provider} from 'react-redux';
-import ToastHost from './src/components/ToastHost';
 import RootNavigator from './src/navigation/RootNavigator';
+import RootToastHost from './src/navigation/RootToastHost';
 import {PlatformContext} from './src/platform/PlatformContext';
 import type {PlatformServices} from './src/platform/types';
 import CrashBoundary from './src/screens/Common/CrashBoundary';
@@ -24,7 +24,7 @@ const App = ({services, store}: AppProps) => (
               <RootNavigator />
             </FormatterProvider>
           </CrashBoundary>
-          <ToastHost position="bottom" />
+          <RootToastHost />
         </Provider>
       </PlatformContext>
     </SafeAreaProvider>

@@ -26,13 +26,13 @@ const WelcomeLayout = ({
 }: WelcomeLayoutProps) => {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const {isCompact} = useLayoutSize();
+  const {hasLargeText} = useLayoutSize();
   return (
     <View style={styles.screen}>
       <View style={[styles.shape, styles.topRightShape]} />
       <View style={[styles.shape, styles.topShape]} />
-      {/* In a compact layout they would lie behind the form's text. */}
-      {!isCompact && (
+      {/* With large text these shapes would lie behind the form. */}
+      {!hasLargeText && (
         <>
           <View style={[styles.shape, styles.bottomLeftShape]} />
           <View style={[styles.shape, styles.bottomShape]} />
