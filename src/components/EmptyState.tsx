@@ -18,7 +18,9 @@ const EmptyState = ({
   children,
 }: EmptyStateProps) => (
   <View style={styles.container}>
-    <View aria-hidden>{illustration}</View>
+    <View aria-hidden style={styles.illustration}>
+      {illustration}
+    </View>
     <AppText role="heading" variant="heading" isCentered>
       {title}
     </AppText>
@@ -39,6 +41,7 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     padding: SPACING.lg,
   },
+  illustration: {marginBottom: SPACING.sm},
   message: {maxWidth: 326},
   actions: {
     minWidth: 220,

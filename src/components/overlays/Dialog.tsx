@@ -44,6 +44,8 @@ const useStyles = createThemedStyles(colors => ({
     maxWidth: 400,
     alignSelf: 'center',
     marginBottom: SPACING.xxl,
+    borderWidth: 1,
+    borderColor: colors.borderStrong,
     borderRadius: RADIUS.sheet,
     backgroundColor: colors.surface,
   },
