@@ -19,7 +19,7 @@ import {DEV_CODE} from './testLogins';
 export type Connection = {apiUrl: string; httpAdapter?: AxiosAdapter};
 export type TestAccount = {client: ApiClient; token: string};
 export type TestVenue = TestAccount & {workspaceId: string; spaceIds: string[]};
-export type TestMember = TestAccount & {memberId: string};
+type TestMember = TestAccount & {memberId: string};
 
 export const signInThroughApi = async (
   connection: Connection,

@@ -15,7 +15,7 @@ import type {Booking} from './types';
 
 export const ATTENTION_DAYS = 14;
 
-export type AttentionLists = {
+type AttentionLists = {
   unconfirmedBookings: Booking[];
   dueBookings: Booking[];
   /** The sum of the balances of `dueBookings`. */

@@ -19,7 +19,7 @@ const MAX_AXIS_DIVISION_COUNT = 4;
 
 type DayStripQuery = {spaceId: string; times: WallRange; workspace: Workspace};
 
-export type DayStripLayout = {
+type DayStripLayout = {
   range: MinuteRange;
   segments: Segment[];
   selection: MinuteRange;

@@ -35,7 +35,7 @@ export type SlotCriteria = Period & {
   hours: DailyHours;
 };
 
-export type SearchContext = {
+type SearchContext = {
   spaces: Space[];
   schedule: Schedule;
   /** `schedule` is complete only within these. */

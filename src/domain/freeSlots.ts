@@ -27,7 +27,7 @@ const STEP_MS = TIME_STEP_MINUTES * MINUTE_MS;
 
 type SpaceTurnaround = Turnaround & {id: string};
 
-export type FreeSlotQuery = {
+type FreeSlotQuery = {
   /** Each with the set-up and clean-up time that the new booking would have there. */
   spaces: SpaceTurnaround[];
   /** A slot lies within one of these intervals. */

@@ -12,7 +12,7 @@ export const MAX_REPEAT_INTERVAL = 99;
 export const DEFAULT_OCCURRENCE_COUNT = 10;
 
 export type Frequency = Recurrence['frequency'];
-export type OccurrenceConflict = SeriesResponse['conflicts'][number];
+type OccurrenceConflict = SeriesResponse['conflicts'][number];
 
 export type Occurrence = Interval & {
   date: LocalDate;

@@ -13,7 +13,7 @@ const SILENT_CODES: ApiErrorCode[] = [
   'workspace_not_found',
 ];
 
-export type Operation<Args extends unknown[], Value> = {
+type Operation<Args extends unknown[], Value> = {
   run: (...args: Args) => Promise<Result<Value>>;
   isRunning: boolean;
 };

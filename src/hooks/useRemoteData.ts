@@ -6,7 +6,7 @@ import type {Saga} from '../store/effects';
 import {useAppSelector, useAppStore} from '../store/hooks';
 import {catchApiError} from '../store/requests';
 
-export type RemoteData<Value> = {
+type RemoteData<Value> = {
   /** Undefined until the first response for the current arguments. A failed reload keeps it. */
   data: Value | undefined;
   error: ApiError | undefined;

@@ -1,7 +1,7 @@
 import {createContext, useContext} from 'react';
 import type {Member, Workspace} from '../domain/types';
 
-export type ActiveWorkspace = {
+type ActiveWorkspace = {
   workspace: Workspace;
   /** The signed-in user's membership. */
   member: Member;

@@ -18,7 +18,7 @@ import type {TimeFormatter} from '../time/timeFormatter';
 
 export const DAYS_PER_WEEK = 7;
 
-export type CalendarView = 'month' | 'week' | 'day';
+type CalendarView = 'month' | 'week' | 'day';
 export type CalendarPosition = {view: CalendarView; date: LocalDate};
 export type StepDirection = -1 | 1;
 /** Includes `lastDate`. */

@@ -1,4 +1,5 @@
 import {describeBooking} from '../bookingLabels';
+import {joinDetails} from '../text';
 import {DAY_MS} from '../time/intervals';
 import {MINUTES_PER_DAY} from '../time/localDates';
 import type {TimeFormatter} from '../time/timeFormatter';
@@ -13,6 +14,10 @@ export const TURNAROUND_LABELS: Record<TurnaroundKind, string> = {
 };
 
 export const getBlockTitle = ({reason}: Block): string => reason || 'Blocked';
+
+/** The text on a block in Day and Week. */
+export const getBlockCaption = (block: Block): string =>
+  joinDetails(getBlockTitle(block), block.spaceId === null && ALL_SPACES_LABEL);
 
 /** The times as they apply on the segment's own date. */
 export const formatSegmentTimes = (

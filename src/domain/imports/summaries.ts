@@ -4,7 +4,7 @@ import {getRowNoun} from './rowTexts';
 
 type Summary = {title: string; message: string};
 
-export type RowFilter = {label: string; rows: ImportRow[]};
+type RowFilter = {label: string; rows: ImportRow[]};
 
 const ROW_PREDICATES: Record<string, (row: ImportRow) => boolean> = {
   All: () => true,

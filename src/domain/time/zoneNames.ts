@@ -26,7 +26,7 @@ export const getListedZoneName = (timeZone: string): string =>
 export const getZoneCity = (timeZone: string): string =>
   timeZone.slice(timeZone.lastIndexOf('/') + 1).replaceAll('_', ' ');
 
-export type TimeZoneEntry = {
+type TimeZoneEntry = {
   name: string;
   description: string;
   cities: string[];

@@ -3,12 +3,11 @@ import AppText from '../../components/AppText';
 import {MIN_TOUCH_SIZE, SPACING, TYPOGRAPHY} from '../../constants/theme';
 import {STATUS_LABELS} from '../../domain/bookingLabels';
 import {
-  ALL_SPACES_LABEL,
-  formatSegmentTimes,
-  getBlockTitle,
   TURNAROUND_LABELS,
+  formatSegmentTimes,
+  getBlockCaption,
 } from '../../domain/calendar/segmentLabels';
-import {formatCount, joinDetails} from '../../domain/text';
+import {formatCount} from '../../domain/text';
 import {useFormatter} from '../../hooks/useFormatter';
 import {useLayoutSize} from '../../hooks/useLayoutSize';
 import {createThemedStyles} from '../../hooks/useTheme';
@@ -48,10 +47,7 @@ const DaySegment = ({textOffset, ...props}: DaySegmentProps) => {
             variant="captionStrong"
             numberOfLines={Math.max(lineCount, 1)}
             style={styles.blockTitle}>
-            {joinDetails(
-              getBlockTitle(segment.item),
-              !space && ALL_SPACES_LABEL,
-            )}
+            {getBlockCaption(segment.item)}
           </AppText>
         </View>
       </SegmentButton>

@@ -4,11 +4,9 @@ import {View} from 'react-native';
 import AppText from '../../components/AppText';
 import {SPACING, TYPOGRAPHY} from '../../constants/theme';
 import {
-  ALL_SPACES_LABEL,
   formatSegmentTimes,
-  getBlockTitle,
+  getBlockCaption,
 } from '../../domain/calendar/segmentLabels';
-import {joinDetails} from '../../domain/text';
 import {useFormatter} from '../../hooks/useFormatter';
 import {useLayoutSize} from '../../hooks/useLayoutSize';
 import {createThemedStyles} from '../../hooks/useTheme';
@@ -45,10 +43,7 @@ const WeekSegment = ({outerName, ...props}: WeekSegmentProps) => {
               variant="captionStrong"
               numberOfLines={1}
               style={styles.blockTitle}>
-              {joinDetails(
-                getBlockTitle(segment.item),
-                !space && ALL_SPACES_LABEL,
-              )}
+              {getBlockCaption(segment.item)}
             </AppText>
           </View>
         )}

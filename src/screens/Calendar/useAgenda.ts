@@ -8,7 +8,7 @@ import type {Booking} from '../../domain/types';
 import {selectTimeZone, selectToday} from '../../store/cache/selectors';
 import {useAppSelector} from '../../store/hooks';
 
-export type Agenda = {
+type Agenda = {
   rows: AgendaRow[];
   listedCount: number;
   /** The bookings before today that can be folded away. */

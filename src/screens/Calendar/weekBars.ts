@@ -8,7 +8,7 @@ const MIN_BAR_SIZE = 4;
 const MIN_NAME_WIDTH = 52;
 const NAME_MARGIN = 4;
 
-export type WeekBar = {segment: PositionedSegment; frame: Frame};
+type WeekBar = {segment: PositionedSegment; frame: Frame};
 export type OuterName = {frame: Frame; alignItems: 'flex-start' | 'flex-end'};
 
 const getRight = ({frame}: WeekBar): number => frame.left + frame.width;

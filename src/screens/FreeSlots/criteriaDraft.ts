@@ -20,7 +20,7 @@ export type CriteriaDraft = Omit<SlotCriteria, 'guestCount' | 'hours'> & {
   customHours: DailyHours;
 };
 
-export type CriteriaErrors = {guestCount?: string; dates?: string};
+type CriteriaErrors = {guestCount?: string; dates?: string};
 
 export const buildDefaultDraft = (today: LocalDate): CriteriaDraft => ({
   guestCount: '',

@@ -18,7 +18,7 @@ import {sessionExpired, signedOut} from '../session/slice';
 /** A write that the server refused. `reminder` holds what the user entered. */
 export type Refusal = {reminder: Reminder; code: ApiErrorCode};
 
-export type StoredReminders = {
+type StoredReminders = {
   /** The server's rows from all of the user's workspaces, without the queued writes. */
   savedById: Record<string, Reminder>;
   /** Whether `savedById` has ever held the server's whole list. */
