@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {SPACING, type ColorName} from '../constants/theme';
+import {useLayoutSize} from '../hooks/useLayoutSize';
 import AppText from './AppText';
 
 type SectionHeaderProps = {
@@ -11,23 +12,26 @@ type SectionHeaderProps = {
   action?: ReactNode;
 };
 
-const SectionHeader = ({title, color, detail, action}: SectionHeaderProps) => (
-  <View style={styles.header}>
-    <AppText
-      role="heading"
-      variant="subheading"
-      color={color}
-      style={styles.title}>
-      {title}
-    </AppText>
-    {!!detail && (
-      <AppText variant="detail" color="textMuted">
-        {detail}
+const SectionHeader = ({title, color, detail, action}: SectionHeaderProps) => {
+  const {hasLargeText} = useLayoutSize();
+  return (
+    <View style={styles.header}>
+      <AppText
+        role="heading"
+        variant="subheading"
+        color={color}
+        style={styles.title}>
+        {title}
       </AppText>
-    )}
-    {action && <View style={styles.action}>{action}</View>}
-  </View>
-);
+      {!!detail && (
+        <AppText variant="detail" color="textMuted">
+          {detail}
+        </AppText>
+      )}
+      {action && <View style={!hasLargeText && styles.action}>{action}</View>}
+    </View>
+  );
+};
 
 export default SectionHeader;
 

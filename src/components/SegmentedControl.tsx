@@ -2,6 +2,7 @@ import {View} from 'react-native';
 import {
   MAX_FONT_SCALE,
   MAX_PINNED_FONT_SCALE,
+  MIN_TOUCH_SIZE,
   RADIUS,
   SHADOW,
   SPACING,
@@ -69,6 +70,7 @@ const useStyles = createThemedStyles(colors => ({
   segment: {
     flexGrow: 1,
     flexShrink: 1,
+    minWidth: MIN_TOUCH_SIZE,
     minHeight: 36,
     alignItems: 'center',
     justifyContent: 'center',
@@ -76,5 +78,5 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: RADIUS.field - 3,
   },
   equalWidth: {flexBasis: 0},
-  selected: {backgroundColor: colors.surface, boxShadow: SHADOW.card},
+  selected: {backgroundColor: colors.surfaceRaised, boxShadow: SHADOW.card},
 }));

@@ -3,6 +3,7 @@ import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
 import AppText from '../../components/AppText';
 import type {Booking} from '../../domain/types';
 import {createThemedStyles, useTheme} from '../../hooks/useTheme';
+import {getMarkColor} from '../../utils/colors';
 import {SEGMENT_RADIUS} from './gridMetrics';
 
 const TEXT_COLORS = {
@@ -40,7 +41,7 @@ type BookingShapeProps = {
 /** Solid when confirmed, tinted with a dashed edge when pending, and an outline when cancelled. */
 const BookingShape = ({status, color, style, children}: BookingShapeProps) => {
   const styles = useStyles();
-  const {pendingTintOpacity} = useTheme();
+  const theme = useTheme();
   return (
     <View
       style={[
@@ -53,14 +54,14 @@ const BookingShape = ({status, color, style, children}: BookingShapeProps) => {
           <View
             style={[
               StyleSheet.absoluteFill,
-              {backgroundColor: color, opacity: pendingTintOpacity},
+              {backgroundColor: color, opacity: theme.pendingTintOpacity},
             ]}
           />
           <View
             style={[
               StyleSheet.absoluteFill,
               styles.pendingEdge,
-              {borderColor: color},
+              {borderColor: color && getMarkColor(color, theme)},
             ]}
           />
         </>
