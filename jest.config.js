@@ -5,7 +5,6 @@ const UNTRANSPILED_PACKAGES = [
   '@react-native',
   '@react-navigation',
   '@reduxjs',
-  '@shopify',
   'immer',
   'lucide-react-native',
   'react-native',
