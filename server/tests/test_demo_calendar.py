@@ -48,3 +48,11 @@ def test_demo_history_lies_in_the_past(load_demo_data, database):
     [latest_time] = database.execute("SELECT max(at) FROM history_entry").fetchone()
 
     assert latest_time <= START_TIME
+
+
+def test_demo_history_is_numbered_in_time_order(load_demo_data, database):
+    load_demo_data(START_TIME)
+
+    rows = database.execute("SELECT at FROM history_entry ORDER BY sequence_number").fetchall()
+
+    assert rows == sorted(rows)

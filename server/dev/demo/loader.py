@@ -3,7 +3,8 @@
 from datetime import datetime
 
 import psycopg
-from sqlalchemy import make_url, select
+from sqlalchemy import func, make_url, select, update
+from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.schema import CreateSchema
 
 from dev.demo.attachments import create_demo_attachments
@@ -12,6 +13,7 @@ from dev.demo.reminders import create_demo_reminders
 from dev.demo.team import create_demo_team
 from dev.demo.venue import create_demo_venue
 from hallday.database import create_engine, create_session
+from hallday.history.models import HistoryEntry
 from hallday.settings import Settings
 from hallday.users.models import User
 
@@ -37,6 +39,17 @@ def check_is_dev_database(database_url: str) -> None:
         )
 
 
+async def renumber_history(session: AsyncSession) -> None:
+    """Make `sequence_number` follow `at`, since the demo writes backdated entries."""
+    row_number = func.row_number().over(order_by=[HistoryEntry.at, HistoryEntry.sequence_number])
+    numbered = select(HistoryEntry.id, row_number.label("row_number")).subquery()
+    await session.execute(
+        update(HistoryEntry)
+        .where(HistoryEntry.id == numbered.c.id)
+        .values(sequence_number=numbered.c.row_number)
+    )
+
+
 async def load_demo_data_once(settings: Settings, now: datetime) -> None:
     engine = create_engine(settings.database_url)
     async with create_session(engine) as session:
@@ -47,5 +60,6 @@ async def load_demo_data_once(settings: Settings, now: datetime) -> None:
             await create_demo_team(context)
             await create_demo_reminders(context)
             await create_demo_attachments(context, settings.upload_directory)
+            await renumber_history(session)
             await session.commit()
     await engine.dispose()
