@@ -61,6 +61,7 @@ test('Spaces', async ({page, captureScreen}) => {
   await getButton(page, 'Apply to 2 bookings').waitFor();
   await captureScreen('spaces-turnaround');
   await pressButton(page, 'Apply to 2 bookings');
+  await page.getByText('2 bookings updated').waitFor();
   await pressButton(page, /^Main Hall/);
   await pressButton(page, /^Archive space, /);
   await page.getByText('Archive Main Hall?').waitFor();
