@@ -37,10 +37,11 @@ test('staff can press only Profile and Sign out in Settings', async () => {
   expect(otherButtons).toHaveLength(0);
 });
 
-test('Settings lists the permissions of a staff member', async () => {
+test('Profile lists the permissions of a staff member', async () => {
   await launchSignedInApp({member: {role: 'staff', canBook: true}});
 
   await pressControl('tab', 'Settings');
+  await pressButton(/Jo Osei/);
 
   expect(screen.root).toHaveTextContent(
     /Take bookingsAllowedRecord paymentsOff\./,

@@ -10,9 +10,7 @@ const AccountSection = () => {
   const isOwner = canAdministerWorkspace(useWorkspace().member);
   const hasTeammates = useAppSelector(selectActiveMembers).length > 1;
   const disabledReason =
-    isOwner && hasTeammates
-      ? 'Transfer ownership in Team first.'
-      : undefined;
+    isOwner && hasTeammates ? 'Transfer ownership in Team first.' : undefined;
   return (
     <SettingsSection title="Account">
       {hasTeammates && <LeaveWorkspaceRow disabledReason={disabledReason} />}

@@ -4,7 +4,6 @@ import {CONTENT_COLUMN, SPACING} from '../../constants/theme';
 import OfflineBanner from '../Common/OfflineBanner';
 import SyncRefreshControl from '../Common/SyncRefreshControl';
 import NotificationNote from '../Reminders/NotificationNote';
-import AccessSection from './AccessSection';
 import BusinessSection from './BusinessSection';
 import DataSection from './DataSection';
 import InsightsSection from './InsightsSection';
@@ -21,7 +20,6 @@ const SettingsScreen = () => (
       <OfflineBanner />
       <ProfileCard />
       <NotificationNote />
-      <AccessSection />
       <BusinessSection />
       <InsightsSection />
       <DataSection />

@@ -9,7 +9,7 @@ import {
   canManageWorkspace,
 } from '../../domain/permissions';
 import {useWorkspace} from '../../hooks/useWorkspace';
-import SettingsSection from './SettingsSection';
+import SettingsSection from '../Settings/SettingsSection';
 
 /** Lists a staff member's permissions, since other screens hide the actions that are not permitted. */
 const AccessSection = () => {
