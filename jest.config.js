@@ -1,3 +1,5 @@
+const {availableParallelism} = require('node:os');
+
 // A device zone with clock changes, unlike any workspace zone that the tests use by default.
 process.env.TZ = 'America/New_York';
 
@@ -31,4 +33,7 @@ module.exports = {
   projects: ['ios', 'android'].map(buildProject),
   // The first test of a file also pays for transforming the modules that it loads.
   testTimeout: 120_000,
+  maxWorkers: Math.min(availableParallelism(), 4),
+  // A worker retains the modules of every file that it has run.
+  workerIdleMemoryLimit: '1GB',
 };
