@@ -21,6 +21,14 @@ from hallday.revision_stream.listener import run_listener
 from hallday.routers import ROUTERS
 from hallday.settings import Settings
 
+ALLOCATIONS_PER_COLLECTION = 20_000
+
+
+def tune_garbage_collector() -> None:
+    """By default a long list triggers many collections, and a full one scans every module."""
+    gc.freeze()
+    gc.set_threshold(ALLOCATIONS_PER_COLLECTION)
+
 
 def build_operation_id(route: APIRoute) -> str:
     return to_camel(route.name)
@@ -36,8 +44,7 @@ def create_app(
 
     @asynccontextmanager
     async def manage_lifespan(_app: FastAPI) -> AsyncIterator[dict[str, object]]:
-        # Otherwise each full collection during a large request scans every imported module.
-        gc.freeze()
+        tune_garbage_collector()
         async with run_listener(engine) as subscription_registry:
             yield {"subscription_registry": subscription_registry}
         await engine.dispose()

@@ -1,5 +1,6 @@
 """A session token is a JWT that signs the id of a `SessionToken` row, which holds the expiry."""
 
+from functools import cache
 from uuid import UUID
 
 import jwt
@@ -9,6 +10,7 @@ TOKEN_ALGORITHM = "HS256"
 TOKEN_AUDIENCE = "hallday:session"
 
 
+@cache
 def load_signing_key(secret_key: SecretStr) -> jwt.Key:
     return jwt.Key.load(secret_key.get_secret_value(), TOKEN_ALGORITHM)
 
