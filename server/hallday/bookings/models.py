@@ -3,12 +3,21 @@ from decimal import Decimal
 from typing import Literal
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ColumnElement, ForeignKey, Index, Text, literal_column, text
+from sqlalchemy import (
+    CheckConstraint,
+    ColumnElement,
+    ForeignKey,
+    Text,
+    literal_column,
+    text,
+    type_coerce,
+)
 from sqlalchemy.dialects.postgresql import ExcludeConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from hallday.assignments.models import Assignment
 from hallday.database import (
+    InstantExpression,
     SyncedRow,
     build_deferred_foreign_key,
     build_overlap_filter,
@@ -20,6 +29,9 @@ PaymentStatus = Literal["unpaid", "deposit_paid", "paid"]
 Frequency = Literal["daily", "weekly", "monthly"]
 
 NO_OVERLAP_CONSTRAINT = "ex_booking_no_overlap"
+MAX_DURATION_DAYS = 31
+# In hours, since the length of an interval's day depends on the connection's time zone.
+MAX_DURATION_SQL = f"interval '{MAX_DURATION_DAYS * 24} hours'"
 
 
 class Booking(SyncedRow):
@@ -36,17 +48,14 @@ class Booking(SyncedRow):
         CheckConstraint(
             'occupied_start <= start AND start < "end" AND "end" <= occupied_end', name="time_order"
         ),
+        # Range reads would miss a longer booking. See `build_ends_after_filter`.
+        CheckConstraint(f'"end" - start <= {MAX_DURATION_SQL}', name="duration"),
         CheckConstraint("status IN ('pending', 'confirmed', 'cancelled')", name="status"),
         CheckConstraint(
             "payment_status IN ('unpaid', 'deposit_paid', 'paid')", name="payment_status"
         ),
         build_workspace_index("booking", "revision"),
-        Index(
-            "ix_booking_range",
-            "workspace_id",
-            text('tstzrange(start, "end")'),
-            postgresql_using="gist",
-        ),
+        build_workspace_index("booking", "start"),
     )
 
     space_id: Mapped[UUID] = mapped_column(build_deferred_foreign_key("space.id"), index=True)
@@ -95,9 +104,15 @@ class Booking(SyncedRow):
 IS_ACTIVE_BOOKING = (Booking.status != literal_column("'cancelled'")) & Booking.deleted_at.is_(None)
 
 
-def build_ends_after_filter(instant: datetime) -> ColumnElement[bool]:
-    """`end > instant`, in the form that a workspace's range index serves."""
-    return build_overlap_filter((Booking.start, Booking.end), (instant, None))
+def build_ends_after_filter(instant: InstantExpression) -> ColumnElement[bool]:
+    """The bound on `start` changes no result. It keeps the index scan off the earlier history."""
+    earliest_start = type_coerce(instant, Booking.start.type) - literal_column(MAX_DURATION_SQL)
+    return (Booking.end > instant) & (Booking.start > earliest_start)
+
+
+def build_in_range_filter(start: InstantExpression, end: InstantExpression) -> ColumnElement[bool]:
+    """Match the bookings that overlap the half-open range from `start` to `end`."""
+    return build_ends_after_filter(start) & (Booking.start < end)
 
 
 def build_occupies_after_filter(space_id: UUID, instant: datetime) -> ColumnElement[bool]:

@@ -9,9 +9,8 @@ from sqlalchemy.dialects.postgresql import aggregate_order_by
 from sqlalchemy.orm import joinedload
 
 from hallday.assignments.models import Assignment
-from hallday.bookings.models import Booking
+from hallday.bookings.models import Booking, build_in_range_filter
 from hallday.bookings.schemas import BookingResponse
-from hallday.database import build_overlap_filter
 from hallday.errors import NotFoundError
 from hallday.time_range import TimeRange
 from hallday.workspaces.context import WorkspaceContext
@@ -28,9 +27,8 @@ RESPONSE_ROWS = select(
 ROWS_IN_RANGE = RESPONSE_ROWS.where(
     Booking.workspace_id == bindparam("workspace_id"),
     Booking.deleted_at.is_(None),
-    build_overlap_filter(
-        (Booking.start, Booking.end),
-        (bindparam("start", type_=Booking.start.type), bindparam("end", type_=Booking.end.type)),
+    build_in_range_filter(
+        bindparam("start", type_=Booking.start.type), bindparam("end", type_=Booking.end.type)
     ),
 ).order_by(Booking.start, Booking.id)
 

@@ -2,14 +2,13 @@
 
 from datetime import datetime, timedelta
 
-from hallday.bookings.models import Booking
+from hallday.bookings.models import MAX_DURATION_DAYS, Booking
 from hallday.bookings.new_booking import NewBooking
 from hallday.errors import InvalidFieldError, VersionMismatchError
 from hallday.fields import format_instant
 from hallday.spaces.models import Space
 
 TIME_STEP_MINUTES = 15
-MAX_DURATION_DAYS = 31
 
 
 def check_booking_times(start: datetime, end: datetime) -> None:

@@ -12,7 +12,12 @@ from sqlalchemy import ARRAY, Select, TableValuedAlias, bindparam, func, or_, se
 
 from hallday.blocks.models import Block
 from hallday.blocks.queries import list_blocks
-from hallday.bookings.models import IS_ACTIVE_BOOKING, NO_OVERLAP_CONSTRAINT, Booking
+from hallday.bookings.models import (
+    IS_ACTIVE_BOOKING,
+    NO_OVERLAP_CONSTRAINT,
+    Booking,
+    build_in_range_filter,
+)
 from hallday.bookings.new_booking import NewBooking
 from hallday.bookings.queries import fetch_bookings, select_bookings
 from hallday.conflicts.errors import ScheduleConflictError
@@ -80,9 +85,7 @@ BLOCKED_BOOKING_ID = (
         Booking.deleted_at.is_(None),
         Booking.workspace_id == bindparam("workspace_id"),
         or_(block_candidate.c.space_id.is_(None), Booking.space_id == block_candidate.c.space_id),
-        build_overlap_filter(
-            (Booking.start, Booking.end), (block_candidate.c.start, block_candidate.c.end)
-        ),
+        build_in_range_filter(block_candidate.c.start, block_candidate.c.end),
     )
     .order_by(Booking.start, Booking.id)
     .limit(1)

@@ -27,7 +27,8 @@ booking_table = Base.metadata.tables[Booking.__tablename__]
 booking_table.append_column(CLIENT_KEY)
 booking_table.append_column(SEARCH_TEXT)
 
-# Serves rare terms. Every search reads the whole pending list, so it is kept small (in kB).
+# Serves rare terms; for a common one, a scan in date order soon fills a page.
+# Every search reads the whole pending list, so it is kept small (in kB).
 Index(
     "ix_booking_search_text",
     SEARCH_TEXT,
@@ -35,6 +36,4 @@ Index(
     postgresql_ops={"search_text": "gin_trgm_ops"},
     postgresql_with={"gin_pending_list_limit": 512},
 )
-# Serves common terms, for which a scan in date order soon fills a page.
-booking_table.append_constraint(build_workspace_index("booking", "start"))
 booking_table.append_constraint(build_workspace_index("booking", "client_key"))

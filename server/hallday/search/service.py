@@ -1,10 +1,7 @@
-from datetime import timedelta
-
 from sqlalchemy import ColumnElement, case, select, union_all
 
-from hallday.bookings.models import Booking
+from hallday.bookings.models import Booking, build_ends_after_filter
 from hallday.bookings.queries import RESPONSE_ROWS, fetch_bookings
-from hallday.bookings.rules import MAX_DURATION_DAYS
 from hallday.bookings.schemas import BookingResponse
 from hallday.paging import Page
 from hallday.search.planning import force_custom_plans
@@ -24,8 +21,7 @@ async def list_matching_bookings(
         .limit(page.offset + page.limit)
     )
     # The bounds on `start` change no result. They let each half scan the index outwards from now.
-    earliest_upcoming_start = context.now - timedelta(days=MAX_DURATION_DAYS)
-    upcoming_ids = matching_ids.where(is_upcoming, Booking.start > earliest_upcoming_start)
+    upcoming_ids = matching_ids.where(build_ends_after_filter(context.now))
     past_ids = matching_ids.where(~is_upcoming, Booking.start < context.now)
     nearest_ids = union_all(
         upcoming_ids.order_by(Booking.start, Booking.id),

@@ -16,6 +16,19 @@ def test_range_lists_overlapping_bookings_by_start_time(owner):
     assert read_json(response) == [earlier, later]
 
 
+@pytest.mark.parametrize(
+    ("range_start", "expected_count"), [("2027-06-01T09:59:59Z", 1), ("2027-06-01T10:00:00Z", 0)]
+)
+def test_range_lists_a_booking_of_the_maximum_duration_until_its_end(
+    owner, range_start, expected_count
+):
+    create_booking(owner, start="2027-05-01T10:00:00Z", end="2027-06-01T10:00:00Z")
+
+    response = owner.get("/bookings", params={"from": range_start, "to": "2027-06-02T00:00:00Z"})
+
+    assert len(read_json(response)) == expected_count
+
+
 def test_range_omits_other_workspaces(owner, other_owner):
     create_booking(other_owner)
 

@@ -64,22 +64,30 @@ def test_booking_conflict_check_uses_the_range_indexes(owner, services, planner)
     }
 
 
-def test_block_conflict_check_uses_the_range_index(owner, services, planner):
+def test_block_conflict_check_uses_the_start_index(owner, services, planner):
     body = {"startDate": "2027-08-14", "endDate": "2027-08-16", "reason": "Painting"}
     with record_statements(services) as statements:
         owner.post("/blocks", json=body)
 
-    assert list_scanned_indexes(planner, statements, "&&") == {"ix_booking_range"}
+    assert list_scanned_indexes(planner, statements, "booking.start <") == {
+        "ix_booking_workspace_id_start"
+    }
 
 
-@pytest.mark.parametrize(
-    ("path", "expected"), [("/bookings", "ix_booking_range"), ("/blocks", "ix_block_range")]
-)
-def test_range_read_uses_the_range_index(owner, services, planner, path, expected):
+def test_range_read_of_bookings_uses_the_start_index(owner, services, planner):
     with record_statements(services) as statements:
-        owner.get(path, params=JUNE)
+        owner.get("/bookings", params=JUNE)
 
-    assert list_scanned_indexes(planner, statements, "&&") == {expected}
+    assert list_scanned_indexes(planner, statements, "booking.start <") == {
+        "ix_booking_workspace_id_start"
+    }
+
+
+def test_range_read_of_blocks_uses_the_range_index(owner, services, planner):
+    with record_statements(services) as statements:
+        owner.get("/blocks", params=JUNE)
+
+    assert list_scanned_indexes(planner, statements, "&&") == {"ix_block_range"}
 
 
 def test_changed_bookings_use_the_revision_index(owner, services, planner):
