@@ -51,6 +51,24 @@ test('the balance is the price minus the deposit', async ({page}) => {
   await expect(page.getByLabel('Due: £699.50')).toBeVisible();
 });
 
+test('a toast appears without crossing the footer', async ({page}) => {
+  await openNewBooking(page);
+  const footerBox = await getButton(page, 'Mark Deposit Paid').boundingBox();
+  await pressButton(page, 'Add price');
+  await typeText(page, 'Total price (GBP)', '900');
+  // The function runs on each frame, so this is the position in the toast's first one.
+  const toastBottom = page.waitForFunction(
+    () =>
+      [...document.querySelectorAll('div')]
+        .findLast(element => element.textContent === 'Price saved')
+        ?.getBoundingClientRect().bottom,
+  );
+
+  await pressButton(page, 'Save');
+
+  expect(await (await toastBottom).jsonValue()).toBeLessThan(footerBox!.y);
+});
+
 test('extras added after the full payment need attention', async ({page}) => {
   await openNewBooking(page, {totalPrice: '900'});
   await pressMenuAction(page, 'Mark Fully Paid');

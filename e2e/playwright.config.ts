@@ -8,8 +8,6 @@ export default defineConfig({
   outputDir: path.join(__dirname, '../build/e2e'),
   fullyParallel: true,
   forbidOnly: !!process.env.CI,
-  // A test that passes only on its retry is reported as flaky.
-  retries: process.env.CI ? 1 : 0,
   reporter: 'line',
   timeout: 120_000,
   expect: {timeout: 20_000},

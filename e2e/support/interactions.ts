@@ -4,12 +4,8 @@ import {expect, type Page} from '@playwright/test';
 export const getButton = (page: Page, name: string | RegExp) =>
   page.getByRole('button', {name, exact: true}).last();
 
-export const pressButton = async (page: Page, name: string | RegExp) => {
-  const button = getButton(page, name);
-  // The trial waits out a closing sheet, so that the press cannot fall in the frame that removes it.
-  await button.click({trial: true});
-  await button.click();
-};
+export const pressButton = (page: Page, name: string | RegExp) =>
+  getButton(page, name).click();
 
 export const openTab = (page: Page, name: string) =>
   page.getByRole('tab', {name}).click();

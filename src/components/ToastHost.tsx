@@ -8,6 +8,7 @@ import {RADIUS, SHADOW, SPACING, TAB_BAR_HEIGHT} from '../constants/theme';
 import {createThemedStyles} from '../hooks/useTheme';
 import type {ToastAction} from '../utils/toast';
 import AppText from './AppText';
+import FadeInView from './FadeInView';
 import {FLOATING_BUTTON_CLEARANCE} from './FloatingButton';
 import TextButton from './TextButton';
 
@@ -24,7 +25,7 @@ const ToastCard = ({
     return null;
   }
   return (
-    <View style={styles.card}>
+    <FadeInView style={styles.card}>
       <View
         style={[styles.accentBar, type === 'error' && styles.errorAccentBar]}
       />
@@ -40,7 +41,7 @@ const ToastCard = ({
           }}
         />
       )}
-    </View>
+    </FadeInView>
   );
 };
 
@@ -48,6 +49,9 @@ const TOAST_RENDERERS: ToastConfig = {
   success: params => <ToastCard {...params} />,
   error: params => <ToastCard {...params} />,
 };
+
+// The library's slide crosses the tab bar and the footer, and would take a tap meant for them.
+const NO_SLIDE = {type: 'timing', duration: 0} as const;
 
 type ToastHostProps = {position: 'top' | 'bottom'};
 
@@ -57,6 +61,7 @@ const ToastHost = ({position}: ToastHostProps) => {
   return (
     <Toast
       config={TOAST_RENDERERS}
+      animationConfig={NO_SLIDE}
       position={position}
       topOffset={insets.top + SPACING.sm}
       bottomOffset={insets.bottom + TAB_BAR_HEIGHT + FLOATING_BUTTON_CLEARANCE}
