@@ -1,6 +1,6 @@
-import {useRef, useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {Keyboard} from 'react-native';
-import {useOverlayRegistration} from './useOpenOverlays';
+import {registerOverlay} from '../utils/overlayRegistry';
 
 export type Overlay = {
   isVisible: boolean;
@@ -16,7 +16,7 @@ export type Overlay = {
 export const useOverlay = (onClose: () => void): Overlay => {
   const [isVisible, setIsVisible] = useState(true);
   const afterCloseRef = useRef<() => void>(undefined);
-  useOverlayRegistration();
+  useEffect(() => registerOverlay(() => setIsVisible(false)), []);
   return {
     isVisible,
     close: afterClose => {

@@ -5,6 +5,7 @@ import {ApiError} from '../api/errors';
 import {rowsReceived} from './cache/slice';
 import {serverReachabilityChanged} from './device/slice';
 import {getServices, type Saga} from './effects';
+import {putSessionChange} from './session/changes';
 import {selectToken, selectWorkspaceId} from './session/selectors';
 import {sessionExpired, workspaceAccessLost} from './session/slice';
 import {syncRequested} from './sync/slice';
@@ -60,7 +61,7 @@ export function* callApi<Args extends unknown[], Value>(
     result.error.code === 'unauthorized' &&
     token === (yield* select(selectToken))
   ) {
-    yield* put(sessionExpired());
+    yield* putSessionChange(sessionExpired());
   }
   throw result.error;
 }
@@ -70,7 +71,7 @@ function* handleWorkspaceError(
   workspaceId: string,
 ): Saga {
   if (code === 'workspace_not_found') {
-    yield* put(workspaceAccessLost(workspaceId));
+    yield* putSessionChange(workspaceAccessLost(workspaceId));
   }
   if (code === 'forbidden') {
     // The sync brings the member's current permissions, which hide the refused action.

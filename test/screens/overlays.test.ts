@@ -35,6 +35,27 @@ test('a sheet closes after the dialog above it', async () => {
   expect(listModals()).toHaveLength(0);
 });
 
+describe('a session that expires under a dialog above a sheet', () => {
+  beforeEach(async () => {
+    const {server} = await openFilledForm();
+    await pressButton('Close');
+    server.database.accountsByToken.clear();
+    await saveWithoutWaiting();
+  });
+
+  test('keeps the sheet mounted while the dialog closes', () => {
+    expect(listModals()).toHaveLength(2);
+  });
+
+  test('returns to sign-in once the dialog has closed', async () => {
+    await advanceTime(ANIMATION_MS);
+
+    expect(
+      screen.getByRole('button', {name: 'Email me a code'}),
+    ).toBeOnTheScreen();
+  });
+});
+
 describe('a booking that a teammate deletes under an open form', () => {
   beforeEach(async () => {
     const {workspace, booking} = await launchOnBookingDetail();

@@ -6,6 +6,7 @@ import {foregroundChanged, networkChanged} from '../device/slice';
 import {waitForChange, type Saga} from '../effects';
 import {callApi, catchApiError} from '../requests';
 import {readStoredValue, writeStoredValues} from '../storage';
+import {putSessionChange} from './changes';
 import {selectSession, selectToken} from './selectors';
 import {
   profileReceived,
@@ -20,7 +21,7 @@ function* refreshProfile(): Saga {
   if ((yield* select(selectToken)) && (yield* select(selectIsInForeground))) {
     const result = yield* catchApiError(callApi(usersApi.getProfile));
     if (result.ok) {
-      yield* put(profileReceived(result.value));
+      yield* putSessionChange(profileReceived(result.value));
     }
   }
 }
