@@ -48,7 +48,9 @@ test('Reports and Activity', async ({page, captureScreen}) => {
   await page.getByText('Whole year').waitFor();
   await captureScreen('reports');
   await page.getByRole('radio', {name: /^Received/}).click();
-  await page.getByRole('radio', {name: /^June/}).click();
+  await pressButton(page, 'Change period');
+  await captureScreen('reports-period');
+  await page.getByRole('radio', {name: 'June', exact: true}).click();
   await page.getByText(/Not counted above/).scrollIntoViewIfNeeded();
   await captureScreen('reports-month');
   await pressButton(page, 'Previous year');

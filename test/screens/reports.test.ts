@@ -69,6 +69,15 @@ test('a month’s bar narrows the totals to that month', async () => {
   expect(screen.getByRole('radio', {name: 'Bookings, 3'})).toBeOnTheScreen();
 });
 
+test('the period sheet narrows the totals to a month', async () => {
+  await openReports();
+
+  await pressButton('Change period');
+  await pressControl('radio', 'July');
+
+  expect(screen.getByRole('radio', {name: 'Bookings, 3'})).toBeOnTheScreen();
+});
+
 test('a tile selects the metric of the space chart', async () => {
   await openReports();
 

@@ -114,6 +114,12 @@ export const listMonthWeeks = (
 
 export const getYearText = (date: LocalDate): string => date.slice(0, 4);
 
+export const MONTHS_PER_YEAR = 12;
+
+/** The first date of each month of `year`. */
+export const listYearMonths = (year: number): LocalDate[] =>
+  range(MONTHS_PER_YEAR).map(index => addLocalMonths(`${year}-01-01`, index));
+
 export const getMonthName = (date: LocalDate): string =>
   format(toDeviceDate(date), 'MMMM');
 

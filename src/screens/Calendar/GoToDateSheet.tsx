@@ -1,4 +1,3 @@
-import range from 'lodash/range';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import {useState} from 'react';
@@ -11,9 +10,11 @@ import Touchable from '../../components/Touchable';
 import {MAX_DATE, MIN_DATE} from '../../constants/limits';
 import {MIN_TOUCH_SIZE, RADIUS, SPACING} from '../../constants/theme';
 import {
+  MONTHS_PER_YEAR,
   formatMonth,
   getMonthName,
   getYearText,
+  listYearMonths,
   type CalendarPosition,
 } from '../../domain/calendar/periods';
 import {addLocalMonths, getMonthStart} from '../../domain/time/localDates';
@@ -26,7 +27,6 @@ import DayNumber from './DayNumber';
 import GridText from './GridText';
 import MonthGrid from './MonthGrid';
 
-const MONTHS_PER_YEAR = 12;
 const MAX_WEEK_COUNT = 6;
 
 type GoToDateSheetProps = {
@@ -46,9 +46,7 @@ const GoToDateSheet = ({
   const today = useAppSelector(selectToday);
   const [shownMonth, setShownMonth] = useState(getMonthStart(position.date));
   const year = getYearText(shownMonth);
-  const months = range(MONTHS_PER_YEAR).map(index =>
-    addLocalMonths(`${year}-01-01`, index),
-  );
+  const months = listYearMonths(Number(year));
   const dateView = position.view === 'week' ? 'week' : 'day';
 
   const goToPosition = (nextPosition: CalendarPosition): void => {

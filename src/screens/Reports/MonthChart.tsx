@@ -1,4 +1,3 @@
-import range from 'lodash/range';
 import {View} from 'react-native';
 import type {ReportRowResponse} from '../../api/schema';
 import AppText from '../../components/AppText';
@@ -6,14 +5,14 @@ import Card from '../../components/Card';
 import SectionHeader from '../../components/SectionHeader';
 import Touchable from '../../components/Touchable';
 import {SPACING} from '../../constants/theme';
-import {getMonthName} from '../../domain/calendar/periods';
+import {getMonthName, listYearMonths} from '../../domain/calendar/periods';
 import {
   METRIC_LABELS,
   getBarFractions,
   sumReportRows,
   type ReportMetric,
 } from '../../domain/reports';
-import {addLocalMonths, type LocalDate} from '../../domain/time/localDates';
+import type {LocalDate} from '../../domain/time/localDates';
 import {createThemedStyles} from '../../hooks/useTheme';
 import {useMetricFormatter} from './useMetricFormatter';
 
@@ -37,7 +36,7 @@ const MonthChart = ({
 }: MonthChartProps) => {
   const styles = useStyles();
   const formatMetric = useMetricFormatter();
-  const months = range(12).map(index => addLocalMonths(`${year}-01-01`, index));
+  const months = listYearMonths(year);
   const totals = months.map(month =>
     sumReportRows(rows.filter(row => month.startsWith(row.month))),
   );

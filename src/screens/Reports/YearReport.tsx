@@ -15,6 +15,7 @@ import type {LocalDate} from '../../domain/time/localDates';
 import {useFormatter} from '../../hooks/useFormatter';
 import MetricTiles from './MetricTiles';
 import MonthChart from './MonthChart';
+import PeriodSheet from './PeriodSheet';
 import SpaceChart from './SpaceChart';
 
 type YearReportProps = {
@@ -27,6 +28,7 @@ type YearReportProps = {
 const YearReport = ({year, rows, metric, onSelectMetric}: YearReportProps) => {
   const {formatMoney} = useFormatter();
   const [month, setMonth] = useState<LocalDate | null>(null);
+  const [isPeriodSheetOpen, setIsPeriodSheetOpen] = useState(false);
   const periodRows = month
     ? rows.filter(row => month.startsWith(row.month))
     : rows;
@@ -34,16 +36,15 @@ const YearReport = ({year, rows, metric, onSelectMetric}: YearReportProps) => {
 
   return (
     <>
-      {month ? (
-        <SectionHeader
-          title={formatMonth(month)}
-          action={
-            <TextButton label="Whole year" onPress={() => setMonth(null)} />
-          }
-        />
-      ) : (
-        <SectionHeader title="Whole year" detail="Tap a month for its totals" />
-      )}
+      <SectionHeader
+        title={month ? formatMonth(month) : 'Whole year'}
+        action={
+          <TextButton
+            label="Change period"
+            onPress={() => setIsPeriodSheetOpen(true)}
+          />
+        }
+      />
       <MetricTiles
         totals={totals}
         selectedMetric={metric}
@@ -74,6 +75,14 @@ const YearReport = ({year, rows, metric, onSelectMetric}: YearReportProps) => {
         <Notice
           tone="info"
           text={`Received and Due leave out ${formatCount(totals.unrecordedPaymentCount, 'payment')} with no amount recorded.`}
+        />
+      )}
+      {isPeriodSheetOpen && (
+        <PeriodSheet
+          year={year}
+          selectedMonth={month}
+          onSelect={setMonth}
+          onClose={() => setIsPeriodSheetOpen(false)}
         />
       )}
     </>
