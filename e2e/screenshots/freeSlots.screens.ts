@@ -6,7 +6,7 @@ import {
   pressButton,
   typeText,
 } from '../support/interactions';
-import {scrollToHeading, test} from './capture';
+import {failRequests, scrollToHeading, stallRequests, test} from './capture';
 
 test('Find a free slot', async ({page, captureScreen}) => {
   await openFreeSlots(page, getDemoAccount());
@@ -24,3 +24,19 @@ test('Find a free slot', async ({page, captureScreen}) => {
   await pickValue(page, 'Last date', '2029-08-01');
   await captureScreen('free-slots-offline');
 });
+
+for (const [state, interceptRequests] of [
+  ['loading', stallRequests],
+  ['error', failRequests],
+] as const) {
+  test(`Find a free slot, ${state}`, async ({page, captureScreen}) => {
+    await openFreeSlots(page, getDemoAccount());
+    await interceptRequests(page, /\/bookings\?/);
+    await pickValue(page, 'First date', '2030-05-20');
+    await pickValue(page, 'Last date', '2030-06-20');
+    await page
+      .getByLabel('Guests', {exact: true})
+      .evaluate(field => field.scrollIntoView());
+    await captureScreen(`free-slots-${state}`);
+  });
+}
