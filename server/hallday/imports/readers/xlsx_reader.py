@@ -7,6 +7,8 @@ from functools import lru_cache
 from zipfile import ZIP_DEFLATED, ZIP_STORED, ZipFile
 
 from openpyxl import load_workbook
+from openpyxl.cell import Cell as SheetCell
+from openpyxl.cell import MergedCell
 from openpyxl.styles.numbers import is_datetime
 from openpyxl.utils.escape import unescape
 from openpyxl.worksheet.worksheet import Worksheet
@@ -48,9 +50,11 @@ def is_date_only_format(number_format: str) -> bool:
     return is_datetime(number_format.lower()) == "date"
 
 
-def convert_value(value: object, number_format: str) -> Cell:
+def convert_cell(cell: SheetCell | MergedCell) -> Cell:
     """Write dates and times in ISO 8601, which has only one reading."""
-    match value:
+    match value := cell.value:
+        case None:
+            return ""
         case str() if len(value) > MAX_CELL_LENGTH:
             raise FileLimitError(f"file has a cell of more than {MAX_CELL_LENGTH:,} characters")
         case str():
@@ -63,7 +67,7 @@ def convert_value(value: object, number_format: str) -> Cell:
             return Decimal(f"{value:.15g}")
         case datetime() if value.year <= EPOCH_YEAR:
             return value.time().isoformat()
-        case datetime() if value.time() == time() and is_date_only_format(number_format):
+        case datetime() if value.time() == time() and is_date_only_format(cell.number_format):
             return value.date().isoformat()
         case timedelta():
             return (datetime.combine(date.min, time()) + abs(value)).time().isoformat()
@@ -73,10 +77,7 @@ def convert_value(value: object, number_format: str) -> Cell:
 
 def generate_rows(sheet: Worksheet) -> Iterator[list[Cell]]:
     for cells in sheet.iter_rows():
-        yield [
-            "" if cell.value is None else convert_value(cell.value, cell.number_format)
-            for cell in cells
-        ]
+        yield [convert_cell(cell) for cell in cells]
 
 
 def read_xlsx(content: bytes, sheet_name: str | None) -> Table:

@@ -2,6 +2,7 @@
 
 import re
 from decimal import Decimal
+from functools import lru_cache
 
 from hallday.imports.readers.table import Cell
 from hallday.imports.schemas import DecimalSeparator
@@ -17,13 +18,18 @@ DIGIT_PATTERNS: dict[DecimalSeparator, re.Pattern[str]] = {
 }
 
 
-def list_number_readings(cell: Cell) -> dict[DecimalSeparator, Decimal]:
-    if isinstance(cell, Decimal):
-        return dict.fromkeys(DIGIT_PATTERNS, cell) if cell.is_finite() else {}
-    number = NUMBER.fullmatch(cell) if len(cell) <= MAX_NUMBER_LENGTH else None
+@lru_cache(maxsize=8192)
+def parse_number_readings(text: str) -> dict[DecimalSeparator, Decimal]:
+    number = NUMBER.fullmatch(text)
     readings = {}
     for separator, pattern in DIGIT_PATTERNS.items():
         if number and (match := pattern.fullmatch(number["digits"])):
             integer_digits = re.sub(r"[^\d-]", "", match[1])
             readings[separator] = Decimal(f"{integer_digits}.{match[2] or 0}")
     return readings
+
+
+def list_number_readings(cell: Cell) -> dict[DecimalSeparator, Decimal]:
+    if isinstance(cell, Decimal):
+        return dict.fromkeys(DIGIT_PATTERNS, cell) if cell.is_finite() else {}
+    return parse_number_readings(cell) if len(cell) <= MAX_NUMBER_LENGTH else {}

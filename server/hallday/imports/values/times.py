@@ -24,6 +24,7 @@ DATE_AND_TIME = re.compile(
     r"(?P<time>(?:\d\d?(?:[:h]|\.\d\d(?![.\d])| ?[ap]\.?m\b| ?[-–] ?\d\d?[ap:])|noon|midnight).*)"
 )
 TIME_RANGE = re.compile(r"(.+?) ?(?:[-–—]|\bto\b|\buntil\b|\btill\b) ?(.+)")
+ISO_DATE = re.compile(r"\d{4}-\d\d-\d\d")
 # Here a hyphen starts a UTC offset. After a time without seconds it starts the end of a range.
 ISO_TIMESTAMP = re.compile(r"\d{4}-\d\d-\d\d(t\d\d:\d\d[\d:.]*| \d\d:\d\d:[\d.]+ ?)-\d\d:?\d\d")
 # 0.30 is half past midnight; 0.5 and 0.75 are fractions of a day.
@@ -75,6 +76,7 @@ def parse_time_range(text: str) -> list[TimeOfDay]:
     return [start, end]
 
 
+@lru_cache(maxsize=8192)
 def parse_times(text: str, *, allow_range: bool = True) -> list[TimeOfDay]:
     """Return one time, the two times of a range, or nothing when `text` is neither."""
     if allow_range and (time_range := parse_time_range(text)):
@@ -100,9 +102,8 @@ def split_date_and_times(cell: Cell) -> tuple[str, list[TimeOfDay]]:
     return split_text(text)
 
 
-@lru_cache(maxsize=8192)
 def split_text(text: str) -> tuple[str, list[TimeOfDay]]:
-    if times := parse_times(text):
+    if not ISO_DATE.match(text) and (times := parse_times(text)):
         return "", times
     if match := DATE_AND_TIME.fullmatch(text):
         times = parse_times(match["time"], allow_range=not ISO_TIMESTAMP.fullmatch(text))
