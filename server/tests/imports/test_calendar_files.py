@@ -29,6 +29,14 @@ def build_custom_zone_ics(offset):
     )
 
 
+def test_properties_around_an_alarm_are_read(owner):
+    alarm = "BEGIN:VALARM\r\nACTION:DISPLAY\r\nTRIGGER:-PT15M\r\nDURATION:PT5M\r\nEND:VALARM"
+
+    row = preview_event(owner, alarm, JUNE_START, alarm, ONE_HOUR)
+
+    assert get_times(row) == ("2027-06-07T10:00:00Z", "2027-06-07T11:00:00Z")
+
+
 def test_all_day_event_ends_at_the_start_of_its_dtend(owner):
     member = create_workspace(owner.account, timeZone="America/Los_Angeles")
 

@@ -35,6 +35,7 @@ UNUSED_PROPERTY = re.compile(
     r"\n(?:DTSTAMP|CREATED|LAST-MODIFIED|TRANSP|CLASS|PRIORITY|ATTENDEE|ORGANIZER|ATTACH|URL"
     r"|X-(?:ALT|APPLE|GOOGLE|MICROSOFT|MS)-[\w-]+)[:;].*(?:\n+[ \t].*)*+"
 )
+ALARM_COMPONENT = re.compile(r"\nBEGIN:VALARM(?:\n(?!BEGIN:|END:).*)*+\nEND:VALARM")
 
 
 def list_values(component: Component, name: str) -> list[object]:
@@ -163,6 +164,7 @@ def read_ics(text: str, today: date) -> Table:
     # Empties icalendar's process-wide cache, where an earlier file may have defined the same TZID.
     tzp.use_zoneinfo()
     text = UNUSED_PROPERTY.sub("", LINE_END.sub("\n", text))
+    text = ALARM_COMPONENT.sub("", text)
     calendars = Calendar.from_ical(text.encode(), multiple=True)
     if not calendars:
         raise UnreadableFileError("file ends before END:VCALENDAR")
