@@ -32,6 +32,8 @@ CONNECT_TIMEOUT_SECONDS = 5
 LOCK_TIMEOUT = "5s"
 # A machine that fails without closing its connections would hold a workspace's lock for hours.
 IDLE_TRANSACTION_TIMEOUT = "2min"
+# See `hallday.search.index_merge`.
+GIN_PENDING_LIST_LIMIT = "512kB"
 # Every statement reads a small part of one workspace from memory or an SSD. With the defaults,
 # the planner reads a year of bookings by scanning the whole table in several processes.
 PLANNER_SETTINGS = {"jit": "off", "random_page_cost": "1.1", "max_parallel_workers_per_gather": "0"}
@@ -78,6 +80,7 @@ def create_engine(database_url: str) -> AsyncEngine:
             "server_settings": {
                 "lock_timeout": LOCK_TIMEOUT,
                 "idle_in_transaction_session_timeout": IDLE_TRANSACTION_TIMEOUT,
+                "gin_pending_list_limit": GIN_PENDING_LIST_LIMIT,
                 **PLANNER_SETTINGS,
             },
         },

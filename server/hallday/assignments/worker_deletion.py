@@ -6,6 +6,7 @@ from hallday.assignments.history import list_unassignment_changes
 from hallday.assignments.models import Assignment
 from hallday.bookings.models import IS_ACTIVE_BOOKING, Booking
 from hallday.history.service import record_history_in_bulk
+from hallday.search.index_merge import defer_index_merge
 from hallday.workers.models import Worker
 from hallday.workspaces.context import WorkspaceContext
 
@@ -15,6 +16,7 @@ async def record_worker_deletion(context: WorkspaceContext, worker: Worker) -> N
     has_worker = Booking.id.in_(
         select(Assignment.booking_id).where(Assignment.worker_id == worker.id)
     )
+    await defer_index_merge(context.session)
     await context.session.execute(
         update(Booking)
         .where(has_worker)

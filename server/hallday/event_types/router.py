@@ -6,6 +6,7 @@ from fastapi import Path
 from hallday.errors import describe_errors
 from hallday.event_types import service
 from hallday.event_types.schemas import EventTypeCreate, EventTypeResponse, EventTypeUpdate
+from hallday.search.index_merge import MERGE_INDEX_AFTER_RESPONSE
 from hallday.workspaces.dependencies import ReadContext, WriteContext, create_workspace_router
 
 EventTypeId = Annotated[UUID, Path(alias="eventTypeId")]
@@ -33,7 +34,9 @@ async def update_event_type(
     return EventTypeResponse.model_validate(event_type)
 
 
-@router.delete("/event-types/{eventTypeId}", status_code=204)
+@router.delete(
+    "/event-types/{eventTypeId}", status_code=204, dependencies=[MERGE_INDEX_AFTER_RESPONSE]
+)
 async def delete_event_type(event_type_id: EventTypeId, context: WriteContext) -> None:
     """Its bookings stay, with no event type."""
     await service.delete_event_type(context, event_type_id)

@@ -6,6 +6,7 @@ from hallday.bookings.models import Booking
 from hallday.event_types.models import EventType
 from hallday.event_types.schemas import EventTypeCreate, EventTypeUpdate
 from hallday.members.permissions import can_manage_workspace, require_permission
+from hallday.search.index_merge import defer_index_merge
 from hallday.sync.revisions import add_row, delete_row
 from hallday.workspaces.context import WorkspaceContext, get_row, list_rows
 from hallday.workspaces.rows import check_count_limit, count_rows, find_created_row, update_row
@@ -47,6 +48,7 @@ async def update_event_type(
 async def delete_event_type(context: WorkspaceContext, event_type_id: UUID) -> None:
     require_permission(can_manage_workspace(context.member), "delete an event type")
     event_type = await get_row(context, EventType, event_type_id)
+    await defer_index_merge(context.session)
     await context.session.execute(
         update(Booking)
         .where(Booking.event_type_id == event_type.id)

@@ -6,13 +6,18 @@ from hallday.auth.dependencies import CurrentUser
 from hallday.errors import ValidationErrorResponse
 from hallday.imports import service
 from hallday.imports.schemas import ImportErrorResponse, ImportRequest, ImportResponse
+from hallday.search.index_merge import MERGE_INDEX_AFTER_RESPONSE
 from hallday.uploads import create_upload_router
 from hallday.workspaces.dependencies import ReadContext
 
 router = create_upload_router("imports")
 
 
-@router.post("/imports", responses={422: {"model": ImportErrorResponse | ValidationErrorResponse}})
+@router.post(
+    "/imports",
+    responses={422: {"model": ImportErrorResponse | ValidationErrorResponse}},
+    dependencies=[MERGE_INDEX_AFTER_RESPONSE],
+)
 async def import_bookings(
     request: Annotated[ImportRequest, Form(media_type="multipart/form-data")],
     user: CurrentUser,

@@ -9,6 +9,8 @@ from sqlalchemy import Column, Computed, Index, Text
 from hallday.bookings.models import Booking
 from hallday.database import Base, build_workspace_index
 
+SEARCH_INDEX_NAME = "ix_booking_search_text"
+
 # Bookings with the same key belong to the same client.
 CLIENT_KEY = Column(
     "client_key", Text(collation="C"), Computed("fold_text(client_name)"), nullable=False
@@ -28,12 +30,10 @@ booking_table.append_column(CLIENT_KEY)
 booking_table.append_column(SEARCH_TEXT)
 
 # Serves rare terms; for a common one, a scan in date order soon fills a page.
-# Every search reads the whole pending list, so it is kept small (in kB).
 Index(
-    "ix_booking_search_text",
+    SEARCH_INDEX_NAME,
     SEARCH_TEXT,
     postgresql_using="gin",
     postgresql_ops={"search_text": "gin_trgm_ops"},
-    postgresql_with={"gin_pending_list_limit": 512},
 )
 booking_table.append_constraint(build_workspace_index("booking", "client_key"))

@@ -4,6 +4,7 @@ from uuid import UUID
 from fastapi import Path
 
 from hallday.errors import describe_errors
+from hallday.search.index_merge import MERGE_INDEX_AFTER_RESPONSE
 from hallday.workers import service
 from hallday.workers.schemas import WorkerCreate, WorkerResponse, WorkerUpdate
 from hallday.workspaces.dependencies import ReadContext, WriteContext, create_workspace_router
@@ -31,7 +32,7 @@ async def update_worker(
     return WorkerResponse.model_validate(await service.update_worker(context, worker_id, body))
 
 
-@router.delete("/workers/{workerId}", status_code=204)
+@router.delete("/workers/{workerId}", status_code=204, dependencies=[MERGE_INDEX_AFTER_RESPONSE])
 async def delete_worker(worker_id: WorkerId, context: WriteContext) -> None:
     """The worker's assignments are deleted too."""
     await service.delete_worker(context, worker_id)
