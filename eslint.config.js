@@ -21,7 +21,7 @@ const NO_FRAMEWORKS = {
 
 const NO_STORE_ACCESS = {
   regex:
-    '^react-redux$|/hooks/(?!use(Announcement|Formatter|LayoutSize|Overlay|ScrollContentStyle|Theme)$)',
+    '^react-redux$|/hooks/(?!use(Announcement|Formatter|LayoutSize|MaxFontScale|Overlay|ScrollContentStyle|Theme)$)',
   allowTypeImports: true,
   message:
     'src/components has no store access, so it uses only the hooks that this rule lists.',

@@ -1,5 +1,6 @@
 import {StyleSheet, Text, type TextProps} from 'react-native';
-import {MAX_FONT_SCALE, TYPOGRAPHY, type ColorName} from '../constants/theme';
+import {TYPOGRAPHY, type ColorName} from '../constants/theme';
+import {useMaxFontScale} from '../hooks/useMaxFontScale';
 import {useTheme} from '../hooks/useTheme';
 
 type AppTextProps = TextProps & {
@@ -19,9 +20,10 @@ const AppText = ({
   ...textProps
 }: AppTextProps) => {
   const {colors} = useTheme();
+  const maxFontScale = useMaxFontScale();
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={maxFontScale}
       style={[
         styles.text,
         TYPOGRAPHY[variant],

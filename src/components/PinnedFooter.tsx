@@ -1,7 +1,12 @@
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {CONTENT_COLUMN, SPACING} from '../constants/theme';
+import {
+  CONTENT_COLUMN,
+  MAX_PINNED_FONT_SCALE,
+  SPACING,
+} from '../constants/theme';
+import {MaxFontScaleContext} from '../hooks/useMaxFontScale';
 import {createThemedStyles} from '../hooks/useTheme';
 
 type PinnedFooterProps = {children: ReactNode};
@@ -15,7 +20,9 @@ const PinnedFooter = ({children}: PinnedFooterProps) => {
         styles.footer,
         {paddingBottom: Math.max(insets.bottom + SPACING.xs, SPACING.lg)},
       ]}>
-      <View style={styles.content}>{children}</View>
+      <MaxFontScaleContext value={MAX_PINNED_FONT_SCALE}>
+        <View style={styles.content}>{children}</View>
+      </MaxFontScaleContext>
     </View>
   );
 };

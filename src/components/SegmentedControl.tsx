@@ -1,6 +1,5 @@
 import {View} from 'react-native';
 import {
-  MAX_FONT_SCALE,
   MAX_PINNED_FONT_SCALE,
   MIN_TOUCH_SIZE,
   RADIUS,
@@ -46,9 +45,7 @@ const SegmentedControl = <Value extends string>({
             variant="label"
             isCentered
             numberOfLines={isOnHeader ? 1 : 2}
-            maxFontSizeMultiplier={
-              isOnHeader ? MAX_PINNED_FONT_SCALE : MAX_FONT_SCALE
-            }>
+            maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>
             {option.label}
           </AppText>
         </Touchable>

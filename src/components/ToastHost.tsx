@@ -4,7 +4,14 @@ import Toast, {
   type ToastConfig,
   type ToastConfigParams,
 } from 'react-native-toast-message';
-import {RADIUS, SHADOW, SPACING, TAB_BAR_HEIGHT} from '../constants/theme';
+import {
+  MAX_PINNED_FONT_SCALE,
+  RADIUS,
+  SHADOW,
+  SPACING,
+  TAB_BAR_HEIGHT,
+} from '../constants/theme';
+import {MaxFontScaleContext} from '../hooks/useMaxFontScale';
 import {createThemedStyles} from '../hooks/useTheme';
 import type {ToastAction} from '../utils/toast';
 import AppText from './AppText';
@@ -25,7 +32,7 @@ const ToastCard = ({
     return null;
   }
   return (
-    <FadeInView style={styles.card}>
+    <FadeInView style={[styles.card, type === 'error' && styles.errorCard]}>
       <View
         style={[styles.accentBar, type === 'error' && styles.errorAccentBar]}
       />
@@ -53,19 +60,23 @@ const TOAST_RENDERERS: ToastConfig = {
 // The library's slide crosses the tab bar and the footer, and would take a tap meant for them.
 const NO_SLIDE = {type: 'timing', duration: 0} as const;
 
-type ToastHostProps = {position: 'top' | 'bottom'};
+type ToastHostProps = {position: 'top' | 'bottom'; topMargin?: number};
 
 /** A toast shows in the host that mounted last, so each modal has its own. */
-const ToastHost = ({position}: ToastHostProps) => {
+const ToastHost = ({position, topMargin = SPACING.sm}: ToastHostProps) => {
   const insets = useSafeAreaInsets();
   return (
-    <Toast
-      config={TOAST_RENDERERS}
-      animationConfig={NO_SLIDE}
-      position={position}
-      topOffset={insets.top + SPACING.sm}
-      bottomOffset={insets.bottom + TAB_BAR_HEIGHT + FLOATING_BUTTON_CLEARANCE}
-    />
+    <MaxFontScaleContext value={MAX_PINNED_FONT_SCALE}>
+      <Toast
+        config={TOAST_RENDERERS}
+        animationConfig={NO_SLIDE}
+        position={position}
+        topOffset={insets.top + topMargin}
+        bottomOffset={
+          insets.bottom + TAB_BAR_HEIGHT + FLOATING_BUTTON_CLEARANCE
+        }
+      />
+    </MaxFontScaleContext>
   );
 };
 
@@ -86,6 +97,7 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.surface,
     boxShadow: SHADOW.floating,
   },
+  errorCard: {borderColor: colors.danger, backgroundColor: colors.dangerTint},
   accentBar: {
     width: 5,
     alignSelf: 'stretch',

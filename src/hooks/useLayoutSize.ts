@@ -1,5 +1,6 @@
 import {useWindowDimensions} from 'react-native';
-import {MAX_FONT_SCALE, WIDE_LAYOUT_MIN_WIDTH} from '../constants/theme';
+import {WIDE_LAYOUT_MIN_WIDTH} from '../constants/theme';
+import {useMaxFontScale} from './useMaxFontScale';
 
 const COMPACT_MAX_WIDTH = 340;
 const SINGLE_COLUMN_MAX_WIDTH = 270;
@@ -15,7 +16,7 @@ type LayoutSize = {
 
 export const useLayoutSize = (): LayoutSize => {
   const dimensions = useWindowDimensions();
-  const fontScale = Math.min(dimensions.fontScale, MAX_FONT_SCALE);
+  const fontScale = Math.min(dimensions.fontScale, useMaxFontScale());
   return {
     isCompact: dimensions.width / fontScale < COMPACT_MAX_WIDTH,
     hasLargeText: dimensions.width / fontScale < SINGLE_COLUMN_MAX_WIDTH,

@@ -3,6 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import {TextInput, View} from 'react-native';
 import {MAX_NAME_LENGTH} from '../../constants/limits';
 import {MAX_FONT_SCALE, RADIUS, SPACING} from '../../constants/theme';
+import {useLayoutSize} from '../../hooks/useLayoutSize';
 import {createThemedStyles, useTheme} from '../../hooks/useTheme';
 import Icon from '../Icon';
 import IconButton from '../IconButton';
@@ -24,13 +25,14 @@ const SearchField = ({
   const styles = useStyles();
   const inputStyles = useInputStyles();
   const {colors} = useTheme();
+  const {hasLargeText} = useLayoutSize();
   return (
     <View style={styles.field}>
       <Icon icon={Search} color="textMuted" />
       <TextInput
         role="searchbox"
         aria-label={placeholder}
-        placeholder={placeholder}
+        placeholder={hasLargeText ? 'Search' : placeholder}
         placeholderTextColor={colors.textMuted}
         selectionColor={colors.primary}
         value={value}

@@ -1,10 +1,14 @@
 import type {ReactNode} from 'react';
 import {ScrollView} from 'react-native';
 import {RADIUS, SPACING} from '../../constants/theme';
+import {MaxFontScaleContext} from '../../hooks/useMaxFontScale';
 import type {Overlay} from '../../hooks/useOverlay';
 import {createThemedStyles} from '../../hooks/useTheme';
 import AppText from '../AppText';
 import ModalLayer from './ModalLayer';
+
+/** Larger text would push the last button, which is the safe choice, out of view. */
+const MAX_DIALOG_FONT_SCALE = 1.5;
 
 type DialogProps = {
   overlay: Overlay;
@@ -23,13 +27,15 @@ const Dialog = ({overlay, title, message, children}: DialogProps) => {
         keyboardShouldPersistTaps="handled"
         style={styles.dialog}
         contentContainerStyle={styles.content}>
-        <AppText role="heading" variant="heading">
-          {title}
-        </AppText>
-        <AppText color="textMuted" style={styles.message}>
-          {message}
-        </AppText>
-        {children}
+        <MaxFontScaleContext value={MAX_DIALOG_FONT_SCALE}>
+          <AppText role="heading" variant="heading">
+            {title}
+          </AppText>
+          <AppText color="textMuted" style={styles.message}>
+            {message}
+          </AppText>
+          {children}
+        </MaxFontScaleContext>
       </ScrollView>
     </ModalLayer>
   );

@@ -5,13 +5,16 @@ import {
   useSafeAreaFrame,
   useSafeAreaInsets,
 } from 'react-native-safe-area-context';
-import {SPACING} from '../../constants/theme';
+import {MAX_FONT_SCALE, SPACING} from '../../constants/theme';
+import {MaxFontScaleContext} from '../../hooks/useMaxFontScale';
 import type {Overlay} from '../../hooks/useOverlay';
 import ToastHost from '../ToastHost';
 import {ParentLayerContext, useLayerNesting} from './useLayerNesting';
 
 const ENTER_DURATION_MS = 240;
 const EXIT_DURATION_MS = 180;
+/** Keeps a toast off the title and the Close button of a full-height sheet. */
+const SHEET_HEADER_CLEARANCE = 80;
 
 const ANIMATIONS = {
   bottom: {animationIn: 'slideInUp', animationOut: 'slideOutDown'},
@@ -73,10 +76,15 @@ const ModalLayer = ({
           layer.isClosing && styles.closing,
           {paddingTop: insets.top + SPACING.md},
         ]}>
-        <ParentLayerContext value={layer}>{children}</ParentLayerContext>
+        {/* An overlay that opens from a footer must not inherit its limit. */}
+        <MaxFontScaleContext value={MAX_FONT_SCALE}>
+          <ParentLayerContext value={layer}>{children}</ParentLayerContext>
+        </MaxFontScaleContext>
       </KeyboardAvoidingView>
       {/* The modal keeps its children past `onModalHide`, where this host would swallow a toast. */}
-      {!layer.isClosing && <ToastHost position="top" />}
+      {!layer.isClosing && (
+        <ToastHost position="top" topMargin={SHEET_HEADER_CLEARANCE} />
+      )}
     </Modal>
   );
 };

@@ -1,7 +1,12 @@
 import X from 'lucide-react-native/icons/x';
 import {useState, type ReactNode} from 'react';
 import {ScrollView, View} from 'react-native';
-import {CONTENT_COLUMN, RADIUS, SPACING} from '../../constants/theme';
+import {
+  CONTENT_COLUMN,
+  MAX_PINNED_FONT_SCALE,
+  RADIUS,
+  SPACING,
+} from '../../constants/theme';
 import type {Overlay} from '../../hooks/useOverlay';
 import {useScrollContentStyle} from '../../hooks/useScrollContentStyle';
 import {createThemedStyles} from '../../hooks/useTheme';
@@ -53,6 +58,7 @@ const Sheet = ({
             role="heading"
             variant="heading"
             numberOfLines={2}
+            maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
             style={styles.title}>
             {title}
           </AppText>

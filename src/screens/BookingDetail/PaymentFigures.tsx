@@ -31,7 +31,8 @@ const Figure = ({label, amount, isEmphasised = false}: FigureProps) => {
       <AppText
         variant={isEmphasised ? 'subheading' : 'label'}
         color={amount === null ? 'textMuted' : 'text'}
-        isTabular>
+        isTabular
+        style={styles.amount}>
         {amountText}
       </AppText>
     </View>
@@ -85,7 +86,7 @@ const styles = StyleSheet.create({
   figure: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'space-between',
     columnGap: SPACING.md,
   },
+  amount: {marginLeft: 'auto'},
 });

@@ -3,7 +3,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import {useEffect, useState} from 'react';
 import {Animated, StyleSheet, useWindowDimensions, View} from 'react-native';
 import Notice from '../../components/Notice';
-import {SPACING} from '../../constants/theme';
+import {MAX_PINNED_FONT_SCALE, SPACING} from '../../constants/theme';
 import {getWallMinute, listSegments} from '../../domain/calendar/segments';
 import {getTopMinute, MINUTES_PER_HOUR} from '../../domain/calendar/timeAxis';
 import {getDurationMinutes} from '../../domain/time/intervals';
@@ -11,6 +11,7 @@ import {MINUTES_PER_DAY} from '../../domain/time/localDates';
 import {formatDuration} from '../../domain/time/timeFormatter';
 import {getDayInterval} from '../../domain/time/zonedTime';
 import {useLayoutSize} from '../../hooks/useLayoutSize';
+import {MaxFontScaleContext} from '../../hooks/useMaxFontScale';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import {selectToday} from '../../store/cache/selectors';
 import {selectNow} from '../../store/device/selectors';
@@ -61,11 +62,13 @@ const DayView = ({date, schedule, actions}: CalendarViewProps) => {
     <>
       {clockChangeMinutes !== 0 && (
         <View style={styles.notice}>
-          <Notice
-            tone="neutral"
-            icon={Clock}
-            text={`The clocks go ${clockChangeMinutes > 0 ? 'forward' : 'back'} ${formatDuration(Math.abs(clockChangeMinutes))} on this day`}
-          />
+          <MaxFontScaleContext value={MAX_PINNED_FONT_SCALE}>
+            <Notice
+              tone="neutral"
+              icon={Clock}
+              text={`The clocks go ${clockChangeMinutes > 0 ? 'forward' : 'back'} ${formatDuration(Math.abs(clockChangeMinutes))} on this day`}
+            />
+          </MaxFontScaleContext>
         </View>
       )}
       <LaneHeaders spaces={spaces} metrics={metrics} scrollX={scrollX} />

@@ -44,5 +44,5 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: RADIUS.field,
     backgroundColor: colors.warningTint,
   },
-  text: {flex: 1},
+  text: {flex: 1, paddingVertical: SPACING.xs},
 }));

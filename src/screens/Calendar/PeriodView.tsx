@@ -1,9 +1,12 @@
 import {memo} from 'react';
+import {MAX_PINNED_FONT_SCALE} from '../../constants/theme';
 import {formatPeriod, getPeriod} from '../../domain/calendar/periods';
 import {useFirstWeekday} from '../../hooks/useFirstWeekday';
 import {useFormatter} from '../../hooks/useFormatter';
+import {MaxFontScaleContext} from '../../hooks/useMaxFontScale';
 import DayView from './DayView';
 import FilterBar from './FilterBar';
+import {MAX_GRID_FONT_SCALE} from './gridMetrics';
 import MonthView from './MonthView';
 import type {CalendarControlProps} from './types';
 import UnloadedPeriod from './UnloadedPeriod';
@@ -35,9 +38,16 @@ const PeriodView = (props: CalendarControlProps) => {
   }
   return (
     <>
-      <FilterBar isFoldable hiddenBookingCount={schedule.hiddenBookingCount} />
+      <MaxFontScaleContext value={MAX_PINNED_FONT_SCALE}>
+        <FilterBar
+          isFoldable
+          hiddenBookingCount={schedule.hiddenBookingCount}
+        />
+      </MaxFontScaleContext>
       {view === 'week' ? (
-        <WeekView {...viewProps} />
+        <MaxFontScaleContext value={MAX_GRID_FONT_SCALE}>
+          <WeekView {...viewProps} />
+        </MaxFontScaleContext>
       ) : (
         <DayView {...viewProps} />
       )}

@@ -36,8 +36,8 @@ const MetricTiles = ({totals, selectedMetric, onSelect}: MetricTilesProps) => {
           onPress={() => onSelect(metric)}
           style={[
             styles.tile,
-            isMoneyMetric(metric) && styles.halfWidth,
-            hasLargeText && styles.fullWidth,
+            (isMoneyMetric(metric) || hasLargeText) && styles.halfWidth,
+            isMoneyMetric(metric) && hasLargeText && styles.fullWidth,
           ]}>
           <Card
             style={[
