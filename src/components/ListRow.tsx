@@ -2,6 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {SPACING, type ColorName} from '../constants/theme';
+import {addEmailBreak} from '../domain/text';
 import {useLayoutSize} from '../hooks/useLayoutSize';
 import AppText from './AppText';
 import Icon from './Icon';
@@ -35,6 +36,8 @@ const ListRow = ({
   isSelected,
 }: ListRowProps) => {
   const {hasLargeText} = useLayoutSize();
+  const formatText = (text: string): string =>
+    hasLargeText ? addEmailBreak(text) : text;
   const isStacked = hasLargeText && value.length > SHORT_VALUE_LENGTH;
   const valueText = value !== '' && (
     <AppText
@@ -53,11 +56,11 @@ const ListRow = ({
           variant="bodyStrong"
           color={isDisabled ? 'textMuted' : titleColor}
           numberOfLines={hasLargeText ? 4 : 2}>
-          {title}
+          {formatText(title)}
         </AppText>
         {!!subtitle && (
           <AppText variant="detail" color="textMuted">
-            {subtitle}
+            {formatText(subtitle)}
           </AppText>
         )}
         {isStacked && valueText}

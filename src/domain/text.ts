@@ -12,6 +12,14 @@ export const joinDetails = (
   ...parts: (string | false | null | undefined)[]
 ): string => parts.filter(Boolean).join(' · ');
 
+/** Joins with no-break spaces, for a value that is misread when it wraps. */
+export const joinUnbreakably = (...parts: (string | number)[]): string =>
+  parts.join('\u00A0');
+
+/** Lets an email address wrap before its `@`, through a zero-width space. For display only. */
+export const addEmailBreak = (text: string): string =>
+  text.replace('@', '\u200B@');
+
 /** Removes letter case and accents, for matching typed text. */
 export const foldText = (text: string): string =>
   deburr(text.normalize('NFD')).toLowerCase();

@@ -67,7 +67,10 @@ test.each<[string, ValuePairs]>([
     'Event type changed from a deleted type to Party',
     {eventTypeId: ['unknown', 'party']},
   ],
-  ['Clean-up time changed from 0 min to 1 h 30 min', {cleanupMinutes: [0, 90]}],
+  [
+    'Clean-up time changed from 0\u00A0min to 1\u00A0h\u00A030\u00A0min',
+    {cleanupMinutes: [0, 90]},
+  ],
   ['Price set to £1,200.50', {totalPrice: [null, '1200.50']}],
   [
     'Phone removed (was +44 7700 900123)',

@@ -36,5 +36,5 @@ test('the date order and the clock follow the device', () => {
     formatDateTimeRange(
       parseInterval({start: '2027-06-12T00:30Z', end: '2027-06-12T12:00Z'}),
     ),
-  ).toBe('Sat, Jun 12, 12:30 AM–12:00 PM');
+  ).toBe('Sat, Jun 12, 12:30\u00A0AM–12:00\u00A0PM');
 });

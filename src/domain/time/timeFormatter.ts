@@ -1,6 +1,7 @@
 import {format} from 'date-fns/format';
 import memoize from 'lodash/memoize';
 import {isMonthBeforeDay, type DeviceLocale} from '../locale';
+import {joinUnbreakably} from '../text';
 import {containsInterval, type Instant, type Interval} from './intervals';
 import {
   countDaysBetween,
@@ -81,7 +82,10 @@ export const createTimeFormatter = (
       return time;
     }
     const hour = Number(time.slice(0, 2)) % 24;
-    return `${hour % 12 || 12}${time.slice(2)} ${hour < 12 ? 'AM' : 'PM'}`;
+    return joinUnbreakably(
+      `${hour % 12 || 12}${time.slice(2)}`,
+      hour < 12 ? 'AM' : 'PM',
+    );
   };
 
   const formatTime = (instant: Instant): string =>
@@ -130,7 +134,9 @@ export const formatDuration = (totalMinutes: number): string => {
   const hours = Math.floor(totalMinutes / 60);
   const minutes = totalMinutes % 60;
   if (hours === 0) {
-    return `${minutes} min`;
+    return joinUnbreakably(minutes, 'min');
   }
-  return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
+  return minutes === 0
+    ? joinUnbreakably(hours, 'h')
+    : joinUnbreakably(hours, 'h', minutes, 'min');
 };

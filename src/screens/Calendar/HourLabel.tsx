@@ -11,7 +11,7 @@ const HourLabel = ({minute, ...position}: HourLabelProps) => {
   const {formatLocalTime} = useFormatter();
   return (
     <GridText aria-hidden isCentered style={[styles.label, position]}>
-      {formatLocalTime(fromMinuteOfDay(minute)).replace(':00 ', ' ')}
+      {formatLocalTime(fromMinuteOfDay(minute)).replace(/:00(?=\s)/, '')}
     </GridText>
   );
 };

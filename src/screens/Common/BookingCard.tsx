@@ -28,7 +28,7 @@ type BookingCardProps = {
 const BookingCard = ({booking}: BookingCardProps) => {
   const formatter = useFormatter();
   const {locale} = usePlatformServices();
-  const {isCompact} = useLayoutSize();
+  const {isCompact, fontScale} = useLayoutSize();
   const timeZone = useAppSelector(selectTimeZone);
   const space = useAppSelector(state =>
     selectSpaceById(state, booking.spaceId),
@@ -73,7 +73,7 @@ const BookingCard = ({booking}: BookingCardProps) => {
       <View style={styles.titleRow}>
         <View style={styles.title}>{isCompact ? timeLine : clientName}</View>
         <View style={styles.guests}>
-          <Icon icon={Users} size={15} color="textMuted" />
+          <Icon icon={Users} size={15 * fontScale} color="textMuted" />
           <AppText variant="detail" color="textMuted" isTabular>
             {booking.guestCount}
           </AppText>
@@ -81,13 +81,13 @@ const BookingCard = ({booking}: BookingCardProps) => {
       </View>
       {isCompact && clientName}
       <AppText variant="detail" color="textMuted" numberOfLines={2}>
-        {joinDetails(
-          space?.name,
-          eventType?.name,
-          lastDate !== firstDate &&
-            `${formatter.formatDate(firstDate, 'short')} to ${formatter.formatDate(lastDate, 'short')}`,
-        )}
+        {joinDetails(space?.name, eventType?.name)}
       </AppText>
+      {lastDate !== firstDate && (
+        <AppText variant="detail" color="textMuted">
+          {`${formatter.formatDate(firstDate, 'short')} to ${formatter.formatDate(lastDate, 'short')}`}
+        </AppText>
+      )}
       {firstNotesLine !== '' && (
         <AppText variant="detail" numberOfLines={1}>
           {firstNotesLine}
