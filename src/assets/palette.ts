@@ -8,6 +8,6 @@ export const ARTWORK_COLORS = {
   teal: '#0B7D6E',
   pink: '#C2317A',
   lightBackdrop: '#FFF3EB',
-  // Light enough for the ink outlines to show.
-  darkBackdrop: '#8A5B38',
+  // Light enough for the ink outlines and the violet details to show.
+  darkBackdrop: '#C99B74',
 } as const;

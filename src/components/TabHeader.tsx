@@ -67,6 +67,8 @@ export default TabHeader;
 
 const useStyles = createThemedStyles(colors => ({
   header: {
+    borderBottomWidth: 1,
+    borderColor: colors.headerEdge,
     borderBottomLeftRadius: RADIUS.sheet,
     borderBottomRightRadius: RADIUS.sheet,
     backgroundColor: colors.header,

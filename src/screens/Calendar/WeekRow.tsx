@@ -9,9 +9,10 @@ import {fromAxisOffset, MINUTES_PER_HOUR} from '../../domain/calendar/timeAxis';
 import type {LocalDate} from '../../domain/time/localDates';
 import type {Space} from '../../domain/types';
 import {useFormatter} from '../../hooks/useFormatter';
-import {createThemedStyles} from '../../hooks/useTheme';
+import {createThemedStyles, useTheme} from '../../hooks/useTheme';
 import {selectToday} from '../../store/cache/selectors';
 import {useAppSelector} from '../../store/hooks';
+import {getMarkColor} from '../../utils/colors';
 import {WeekTimeMarker} from './CurrentTime';
 import DayNumber from './DayNumber';
 import {getMinuteLeft, WEEK_ROW_PADDING, type WeekMetrics} from './gridMetrics';
@@ -39,6 +40,7 @@ const WeekRow = ({
   actions,
 }: WeekRowProps) => {
   const styles = useStyles();
+  const theme = useTheme();
   const {formatDate} = useFormatter();
   const isToday = useAppSelector(selectToday) === date;
   const {axis, minuteWidth} = metrics;
@@ -74,7 +76,12 @@ const WeekRow = ({
       <View aria-hidden style={{width: metrics.laneLabelWidth}}>
         {spaces.map(({id, name, color}) => (
           <View key={id} style={styles.laneLabel}>
-            <View style={[styles.laneMark, {backgroundColor: color}]} />
+            <View
+              style={[
+                styles.laneMark,
+                {backgroundColor: getMarkColor(color, theme)},
+              ]}
+            />
             {hasLaneNames && <GridText>{name}</GridText>}
           </View>
         ))}
@@ -134,7 +141,7 @@ const useStyles = createThemedStyles(colors => ({
     alignItems: 'center',
     gap: SPACING.xs,
   },
-  laneMark: {width: 3, height: '80%', borderRadius: RADIUS.pill, opacity: 0.7},
+  laneMark: {width: 3, height: '80%', borderRadius: RADIUS.pill},
   track: {flex: 1},
   night: {opacity: 0.5},
   tick: {

@@ -103,5 +103,5 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.background,
   },
   bar: {borderRadius: 6, backgroundColor: colors.primary},
-  dimmedBar: {backgroundColor: colors.primarySoft},
+  dimmedBar: {backgroundColor: colors.outline},
 }));
