@@ -93,6 +93,17 @@ describe('blocking time', () => {
     ]);
   });
 
+  test('the summary names the free dates when they are the minority', async () => {
+    await openBlockTime({bookings: [buildBooking()]});
+    await pickValue('Last date', '2027-06-13');
+
+    await setSwitch('Skip the conflicting dates', true);
+
+    expect(
+      screen.getByText(/blocked all day on Sun 13 Jun\.$/),
+    ).toBeOnTheScreen();
+  });
+
   test.each(['Closed', 'Changed'])(
     'a retry with the reason "%s" after a lost response leaves one block',
     async reason => {

@@ -1,10 +1,10 @@
 import {formatCount} from '../text';
 import type {LocalDate} from '../time/localDates';
 import type {TimeFormatter} from '../time/timeFormatter';
-import {DAY_END_TIME, type BlockRule} from './blockRules';
+import {DAY_END_TIME, type BlockConflicts, type BlockRule} from './blockRules';
 import {getWeekdayName} from './periods';
 
-const MAX_NAMED_SKIPPED_DATES = 4;
+const MAX_NAMED_DATES = 4;
 
 /** `a, b and c` */
 const joinWords = (words: string[]): string =>
@@ -42,7 +42,7 @@ const describeSkippedDates = (
   if (dates.length === 0) {
     return '';
   }
-  return dates.length > MAX_NAMED_SKIPPED_DATES
+  return dates.length > MAX_NAMED_DATES
     ? `, except the ${formatCount(dates.length, 'date')} with a booking`
     : `, except ${joinWords(dates.map(date => formatDate(date)))}`;
 };
@@ -51,12 +51,14 @@ const describeSkippedDates = (
 export const describeBlockRule = (
   rule: BlockRule,
   spaceLabel: string,
-  skippedDates: LocalDate[],
+  {conflictingDates, freeDates}: BlockConflicts,
   formatter: TimeFormatter,
-): string =>
-  [
-    `${spaceLabel} will be blocked ${describeTimes(rule, formatter)}`,
-    describeDates(rule, formatter),
-    describeSkippedDates(skippedDates, formatter),
-    '.',
-  ].join('');
+): string => {
+  const hasFewFreeDates =
+    freeDates.length <= Math.min(conflictingDates.length, MAX_NAMED_DATES);
+  const datesText = hasFewFreeDates
+    ? ` on ${joinWords(freeDates.map(date => formatter.formatDate(date)))}`
+    : describeDates(rule, formatter) +
+      describeSkippedDates(conflictingDates, formatter);
+  return `${spaceLabel} will be blocked ${describeTimes(rule, formatter)}${datesText}.`;
+};

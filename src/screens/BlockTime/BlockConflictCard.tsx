@@ -6,6 +6,8 @@ import SwitchRow from '../../components/SwitchRow';
 import TextButton from '../../components/TextButton';
 import type {BlockConflicts} from '../../domain/calendar/blockRules';
 import {formatCount} from '../../domain/text';
+import {selectSpaces} from '../../store/cache/selectors';
+import {useAppSelector} from '../../store/hooks';
 import ConflictRow from '../Common/ConflictRow';
 
 const INITIAL_LISTED_COUNT = 2;
@@ -22,6 +24,7 @@ const BlockConflictCard = ({
   isSkipping,
   onSkippingChange,
 }: BlockConflictCardProps) => {
+  const spaces = useAppSelector(selectSpaces);
   const [listedCount, setListedCount] = useState(INITIAL_LISTED_COUNT);
   return (
     <Notice
@@ -37,7 +40,11 @@ const BlockConflictCard = ({
           />
         )}
         {bookings.slice(0, listedCount).map(item => (
-          <ConflictRow key={item.id} conflict={{kind: 'booking', item}} />
+          <ConflictRow
+            key={item.id}
+            conflict={{kind: 'booking', item}}
+            spaceName={spaces.find(({id}) => id === item.spaceId)?.name}
+          />
         ))}
         {bookings.length > listedCount && (
           <TextButton

@@ -53,9 +53,11 @@ const BlockTimeSheet = ({date, onClose}: BlockTimeSheetProps) => {
     hasConflicts && skipField.value && conflicts.freeDates.length > 0;
   const canSave =
     isPermitted && conflicts !== null && (!hasConflicts || isSkipping);
+  // On a small screen the footer may cover the field's own error.
+  const repeatedError = isCompact ? Object.values(errors).at(0) : undefined;
   const correctionText = hasConflicts
     ? 'Choose a time with no bookings.'
-    : 'Check the dates and times.';
+    : (repeatedError ?? 'Check the dates and times.');
 
   const saveBlocks = handleSubmit(async ({reason}) => {
     const result = await creation.save({
@@ -81,7 +83,7 @@ const BlockTimeSheet = ({date, onClose}: BlockTimeSheetProps) => {
       text={describeBlockRule(
         rule,
         space?.name ?? ALL_SPACES_LABEL,
-        conflicts.conflictingDates,
+        conflicts,
         formatter,
       )}
     />

@@ -78,8 +78,10 @@ test.each([
   ],
 ])('the sentence for %j', (overrides, expectedSentence) => {
   const formatter = createTimeFormatter(UK_LOCALE, 'UTC', '2027-06-12');
+  const rule = buildRule(overrides);
+  const conflicts = findBlockConflicts(rule, [], 'UTC');
 
-  expect(describeBlockRule(buildRule(overrides), 'Main', [], formatter)).toBe(
+  expect(describeBlockRule(rule, 'Main', conflicts, formatter)).toBe(
     expectedSentence,
   );
 });
