@@ -92,7 +92,11 @@ test('Calendar', async ({page, captureScreen}) => {
 for (const spaceCount of [1, 12]) {
   test(`Calendar with ${spaceCount} spaces`, async ({page, captureScreen}) => {
     await openCalendar(page, await createBusyVenue(spaceCount));
+    // Month folds the status chips only on a small screen, and Week on every screen.
+    await selectView(page, 'Week');
+    await pressButton(page, 'Show status filters');
     await page.getByRole('checkbox', {name: 'Cancelled'}).click();
+    await selectView(page, 'Month');
     await captureScreen(`calendar-${spaceCount}-month`);
     await selectView(page, 'Week');
     await captureScreen(`calendar-${spaceCount}-week`);
@@ -108,7 +112,7 @@ test('Calendar without bookings', async ({page, captureScreen}) => {
     page,
     await createTestVenue(getConnection(), {timeZone: 'Europe/London'}),
   );
-  await captureScreen('calendar-empty-month');
+  await captureScreen('calendar-empty-month', page.getByText(/^Tap a day/));
   await goToDate(page, 'October 2027', /^Sunday\D+31\b/);
   await captureScreen('calendar-clock-change');
   await selectView(page, 'Week');

@@ -26,7 +26,7 @@ const STATUSES = ['confirmed', 'pending', 'cancelled'] as const;
 
 type FilterBarProps = {
   hiddenBookingCount: number;
-  /** Puts the status chips behind a button, for a view in which they do not scroll away. */
+  /** Puts the status chips behind a button, where the grid needs their room. */
   isFoldable?: boolean;
 };
 
@@ -37,7 +37,8 @@ const FilterBar = ({
   const dispatch = useDispatch();
   const filters = useAppSelector(selectCalendarFilters);
   const spaces = useAppSelector(selectActiveSpaces);
-  const [areStatusesShown, setAreStatusesShown] = useState(!isFoldable);
+  const [isUnfolded, setIsUnfolded] = useState(false);
+  const areStatusesShown = !isFoldable || isUnfolded;
   const spaceIds = listSelectedSpaceIds(filters, spaces);
   const {statuses} = filters;
 
@@ -71,7 +72,7 @@ const FilterBar = ({
             icon={areStatusesShown ? ChevronUp : SlidersHorizontal}
             label={`${areStatusesShown ? 'Hide' : 'Show'} status filters`}
             variant="plain"
-            onPress={() => setAreStatusesShown(!areStatusesShown)}
+            onPress={() => setIsUnfolded(!isUnfolded)}
           />
         )}
       </View>

@@ -36,7 +36,9 @@ const MonthAgenda = ({period, schedule, children}: MonthAgendaProps) => {
   const sectionHeader =
     earlierCount > 0 ? (
       <SectionHeader
-        title={`${isFolded ? 'Coming up' : 'Bookings'} in ${monthName}`}
+        title={
+          isFolded ? `${monthName} from today` : `Bookings in ${monthName}`
+        }
         action={
           <TextButton
             label={`${earlierCount} earlier`}

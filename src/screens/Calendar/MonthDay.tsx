@@ -13,21 +13,28 @@ import DayNumber from './DayNumber';
 import GridText from './GridText';
 import Hatching from './Hatching';
 
-const MAX_MARK_COUNT = 4;
+const MAX_MARK_COUNTS = {dots: 4, names: 6};
 const MAX_CELL_SIZES = {dots: 120, names: 240};
 
-/** Each digit of the count of the other bookings takes the room of one mark. */
-const getMarkCount = (bookingCount: number): number =>
-  bookingCount > MAX_MARK_COUNT
-    ? MAX_MARK_COUNT - String(bookingCount).length
-    : bookingCount;
+type Marks = 'dots' | 'names';
+
+/** The count of the other bookings takes the room of one name, or of one dot for each digit. */
+const getMarkCount = (bookingCount: number, marks: Marks): number => {
+  if (bookingCount <= MAX_MARK_COUNTS[marks]) {
+    return bookingCount;
+  }
+  return (
+    MAX_MARK_COUNTS[marks] -
+    (marks === 'dots' ? String(bookingCount).length : 1)
+  );
+};
 
 type MonthDayProps = {
   date: LocalDate;
   isToday: boolean;
   summary: DaySummary;
   spacesById: Record<string, Space>;
-  marks: 'dots' | 'names';
+  marks: Marks;
   onPress: (date: LocalDate) => void;
 };
 
@@ -41,7 +48,10 @@ const MonthDay = ({
 }: MonthDayProps) => {
   const {formatDate} = useFormatter();
   const {bookings, blockCoverage} = summary;
-  const markedBookings = bookings.slice(0, getMarkCount(bookings.length));
+  const markedBookings = bookings.slice(
+    0,
+    getMarkCount(bookings.length, marks),
+  );
   const overflowCount = bookings.length - markedBookings.length;
 
   return (

@@ -7,9 +7,12 @@ import MonthCard from './MonthCard';
 import type {CalendarViewProps} from './types';
 
 const MonthView = (props: CalendarViewProps) => {
-  const {isWide} = useLayoutSize();
+  const {isCompact, isWide} = useLayoutSize();
   const filterBar = (
-    <FilterBar hiddenBookingCount={props.schedule.hiddenBookingCount} />
+    <FilterBar
+      isFoldable={isCompact}
+      hiddenBookingCount={props.schedule.hiddenBookingCount}
+    />
   );
 
   if (!isWide) {

@@ -20,12 +20,13 @@ const UnloadedPeriod = ({
   onRetry,
   onStep,
 }: UnloadedPeriodProps) => (
-  <ScrollView contentContainerStyle={styles.content}>
+  <ScrollView
+    contentContainerStyle={[styles.content, hasFailed && styles.failedContent]}>
     <SwipeArea onStep={onStep} style={styles.area}>
       {hasFailed ? (
         <ErrorState
           title={`Couldn’t load ${title}`}
-          message="It isn’t saved on this phone, so it may have bookings. Check your connection and try again."
+          message="It isn’t saved on this phone, so it may have bookings."
           onRetry={onRetry}
         />
       ) : (
@@ -44,5 +45,7 @@ const styles = StyleSheet.create({
     padding: SPACING.lg,
     paddingBottom: FLOATING_BUTTON_CLEARANCE,
   },
+  // Lifts Retry clear of the floating button on a small phone.
+  failedContent: {marginTop: -SPACING.sm, paddingTop: 0},
   area: {flexGrow: 1},
 });

@@ -31,7 +31,7 @@ const WeekSegment = ({outerName, ...props}: WeekSegmentProps) => {
     !outerName &&
     hasRoom(
       segment.kind === 'block' ? MIN_REASON_WIDTH : MIN_NAME_WIDTH,
-      TYPOGRAPHY.caption.fontSize - 1,
+      TYPOGRAPHY.caption.fontSize + 2,
     );
 
   if (segment.kind === 'block') {
