@@ -22,7 +22,7 @@ test('Quick Booking', async ({page, captureScreen}) => {
     start: '15:00',
     end: '17:00',
   });
-  await captureScreen('form-conflict');
+  await captureScreen('form-conflict', page.getByRole('alert').last());
   await page.getByRole('alert').getByRole('button').first().click();
   await captureScreen('form-conflict-preview');
   await pressButton(page, 'Back to your booking');

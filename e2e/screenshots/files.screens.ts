@@ -22,7 +22,10 @@ const DIARY_FILE = buildCsvFile(
 
 test('Import', async ({page, captureScreen}) => {
   await openToday(page, await createTestVenue(getConnection()));
-  await captureScreen('import-offer');
+  await captureScreen(
+    'import-offer',
+    getButton(page, /^Already have bookings/),
+  );
   await pressButton(page, /^Already have bookings/);
   await captureScreen('import-pick');
   await stallRequests(page, /imports/);
@@ -58,7 +61,7 @@ test('Export', async ({page, captureScreen}) => {
   await captureScreen('export');
   await pickValue(page, 'To', '2029-01-01');
   await page.context().setOffline(true);
-  await captureScreen('export-invalid-offline');
+  await captureScreen('export-invalid-offline', page.getByRole('alert').last());
 });
 
 test('Calendar link', async ({page, captureScreen}) => {
@@ -109,7 +112,10 @@ test('Attachments', async ({page, captureScreen}) => {
   await page.clock.fastForward(4000);
   await stallRequests(page, /attachments$/);
   await chooseFile(page, 'Add file', buildFile('Menu.pdf', '%PDF'));
-  await captureCard('attachments-uploading');
+  await captureScreen(
+    'attachments-uploading',
+    getButton(page, 'Cancel upload'),
+  );
   await pressButton(page, 'Delete Guests.csv');
   await captureScreen('attachments-delete');
 });

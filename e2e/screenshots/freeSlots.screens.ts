@@ -22,7 +22,10 @@ test('Find a free slot', async ({page, captureScreen}) => {
   await page.context().setOffline(true);
   await pickValue(page, 'First date', '2029-05-20');
   await pickValue(page, 'Last date', '2029-08-01');
-  await captureScreen('free-slots-offline');
+  await captureScreen(
+    'free-slots-offline',
+    page.getByText(/can’t be checked offline/),
+  );
 });
 
 for (const [state, interceptRequests] of [

@@ -37,7 +37,7 @@ test('a client’s other bookings', async ({page, captureScreen}) => {
   ]) {
     await createTestBooking(venue, {start, end});
   }
-  await page.getByText(/^(23:00|11:00\sPM)$/i).waitFor();
+  await page.getByText(/(23:00|11:00\sPM)$/i).waitFor();
   await captureScreen('client-bookings');
 });
 

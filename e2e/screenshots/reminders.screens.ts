@@ -70,9 +70,12 @@ test('reminders offline', async ({page, context, captureScreen}) => {
   );
   await context.setOffline(false);
   await getButton(page, 'Dismiss').waitFor();
-  await captureScreen('reminders-refused');
+  await captureScreen('reminders-refused', page.getByRole('alert').last());
   await openTab(page, 'Today');
-  await captureScreen('reminders-today-without-events');
+  await captureScreen(
+    'reminders-today-without-events',
+    page.getByRole('checkbox').first(),
+  );
 });
 
 test('first load of reminders', async ({page, captureScreen}) => {

@@ -42,7 +42,7 @@ test('onboarding', async ({page, captureScreen}) => {
   await typeText(page, 'Space name', 'Main Hall');
   await pressButton(page, 'Add another space');
   await pressButton(page, 'Create workspace');
-  await captureScreen('onboarding-workspace');
+  await captureScreen('onboarding-workspace', page.getByRole('alert').last());
   await pressButton(page, /^Time zone/);
   await captureScreen('onboarding-time-zone');
 });

@@ -34,8 +34,7 @@ test('Team as a manager', async ({page, captureScreen}) => {
 test('Team when invites fail to load', async ({page, captureScreen}) => {
   await failRequests(page, /invites$/);
   await openSettingsPage(page, getDemoAccount(), /^Team/);
-  await getButton(page, 'Retry').waitFor();
-  await captureScreen('team-error');
+  await captureScreen('team-error', getButton(page, 'Retry'));
 });
 
 test('losing access and joining', async ({page, captureScreen}) => {

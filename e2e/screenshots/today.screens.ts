@@ -35,7 +35,7 @@ test('Today with long text', async ({page, captureScreen}) => {
   await captureScreen('today-long');
   await pressButton(page, 'Quick Booking');
   await pickValue(page, 'Start', '15:00');
-  await captureScreen('form-long');
+  await captureScreen('form-long', page.getByRole('radio').first());
 });
 
 test('Today on a blocked day', async ({page, captureScreen}) => {
