@@ -58,5 +58,5 @@ test('Activity shows the booking that has taken a deleted booking’s time', asy
 
   await pressButton(page, 'Bring back');
 
-  await expect(page.getByRole('alert')).toContainText(/taken since.*Omar Reid/);
+  await expect(page.getByRole('alert')).toContainText(/now taken.*Omar Reid/);
 });

@@ -15,7 +15,7 @@ import AppText from './AppText';
 import IconButton from './IconButton';
 import PinnedFooter from './PinnedFooter';
 
-const HEADING_SCROLL_OFFSET = 40;
+const HEADING_SCROLL_OFFSET = 24;
 
 type StackScreenProps = {
   title?: string;

@@ -27,7 +27,9 @@ const UndeleteButton = ({entry: {bookingId, version}}: UndeleteButtonProps) => {
   return (
     <>
       {conflict && (
-        <Notice tone="danger" text="Its time has been taken since">
+        <Notice
+          tone="danger"
+          text="Can’t bring it back: that time is now taken">
           <RowGroup>
             <ConflictRow conflict={conflict} />
           </RowGroup>

@@ -12,6 +12,7 @@ import {joinDetails} from '../../domain/text';
 import type {Booking} from '../../domain/types';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import {selectWorkers} from '../../store/cache/selectors';
+import {selectIsOffline} from '../../store/device/selectors';
 import {useAppSelector} from '../../store/hooks';
 import AssignWorkersSheet from './AssignWorkersSheet';
 
@@ -19,6 +20,7 @@ type WorkersCardProps = {booking: Booking};
 
 const WorkersCard = ({booking}: WorkersCardProps) => {
   const {member} = useWorkspace();
+  const isOffline = useAppSelector(selectIsOffline);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const tasks = getTasksByWorkerId(booking);
   const workers = useAppSelector(selectWorkers).filter(({id}) => id in tasks);
@@ -36,6 +38,7 @@ const WorkersCard = ({booking}: WorkersCardProps) => {
             <TextButton
               label="Assign"
               accessibilityLabel="Assign workers"
+              isDisabled={isOffline}
               onPress={() => setIsSheetOpen(true)}
             />
           )

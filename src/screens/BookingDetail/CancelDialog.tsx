@@ -18,6 +18,7 @@ const CancelDialog = ({booking, writes, onClose}: CancelDialogProps) => {
   const isInSeries = booking.seriesId !== null;
   const sentences = [
     `${formatDateTimeRange(parseInterval(booking))} becomes free for others.`,
+    isInSeries && 'Cancelling the following frees every later date too.',
     booking.paymentStatus !== 'unpaid' && 'The payment stays on record.',
     'You can restore the booking while the time is still free.',
   ];

@@ -47,7 +47,7 @@ const ResultStep = ({report, onRestart}: ResultStepProps) => {
             </EmptyState>
             {rejectedRows.length > 0 && (
               <SectionHeader
-                title="Left out"
+                title="To correct"
                 detail={formatCount(rejectedRows.length, rowNoun)}
               />
             )}

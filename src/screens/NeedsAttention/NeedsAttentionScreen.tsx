@@ -77,7 +77,7 @@ const NeedsAttentionScreen = ({navigation}: ScreenProps<'NeedsAttention'>) => {
               <AppText variant="detail" color="textMuted">
                 {isBalanceList
                   ? `${formatMoney(dueAmount)} is overdue, or due within ${ATTENTION_DAYS} days.`
-                  : `Pending bookings that start within ${ATTENTION_DAYS} days, or have waited that long.`}
+                  : `Pending bookings that start within ${ATTENTION_DAYS} days, or have been pending for ${ATTENTION_DAYS} days.`}
               </AppText>
             )}
           </View>
@@ -106,5 +106,5 @@ const styles = StyleSheet.create({
   switcher: {paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm},
   list: {gap: 0},
   header: {gap: SPACING.md, paddingBottom: SPACING.md},
-  empty: {paddingTop: SPACING.xxl},
+  empty: {flexGrow: 1},
 });

@@ -91,7 +91,7 @@ const ReminderSheet = ({
         control={control}
         name="title"
         label="Title"
-        placeholder="Call the florist, chase a deposit…"
+        placeholder="Call the florist…"
         autoFocus={!reminder}
         returnKeyType="done"
       />

@@ -58,9 +58,9 @@ const SearchScreen = ({navigation}: ScreenProps<'Search'>) => {
             <EmptyState
               illustration={<MagnifierIllustration />}
               title="No bookings found"
-              message={`Nothing matches “${text}”. Try fewer words.`}>
+              message={`Nothing matches “${text}”. Try part of a name or number.`}>
               <Button
-                label="Start over"
+                label="Start again"
                 variant="secondary"
                 onPress={() => setTypedText('')}
               />

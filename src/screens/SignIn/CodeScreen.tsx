@@ -64,7 +64,7 @@ const CodeScreen = ({navigation, route}: ScreenProps<'Code'>) => {
         onComplete={submitCode}
         error={
           failure?.kind === 'wrongCode'
-            ? 'That code is wrong or has expired. Check it, or send a new one.'
+            ? 'That code is wrong or has expired. Enter it again, or send a new one.'
             : undefined
         }
       />
