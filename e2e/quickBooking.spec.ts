@@ -131,3 +131,21 @@ test('an earlier client’s details are filled in', async ({page}) => {
 
   await expect(page.getByLabel('Email')).toHaveValue('priya@example.com');
 });
+
+test('a second tap does not dismiss the sheet that the first is opening', async ({
+  page,
+}) => {
+  await openToday(page, await createTestVenue(getConnection()));
+  await getButton(page, 'Quick Booking').waitFor();
+  // The paused clock holds the sheet at the start of its entry animation.
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 5000);
+  await pressButton(page, 'Quick Booking');
+  await page.getByLabel('Client name').waitFor();
+
+  await page.mouse.click(10, 10);
+  await page.clock.runFor(1000);
+  await page.clock.resume();
+
+  await typeText(page, 'Client name', 'Sofia Marín');
+  await expect(page.getByLabel('Client name')).toHaveValue('Sofia Marín');
+});

@@ -1,5 +1,5 @@
-import type {ReactNode} from 'react';
-import {KeyboardAvoidingView, StyleSheet} from 'react-native';
+import {useState, type ReactNode} from 'react';
+import {KeyboardAvoidingView, StyleSheet, View} from 'react-native';
 import Modal from 'react-native-modal';
 import {
   useSafeAreaFrame,
@@ -41,6 +41,12 @@ const ModalLayer = ({
   const frame = useSafeAreaFrame();
   const insets = useSafeAreaInsets();
   const {layer, isPresented} = useLayerNesting(overlay.isVisible);
+  const [isOpening, setIsOpening] = useState(true);
+
+  const handleOpened = (): void => {
+    setIsOpening(false);
+    onOpened?.();
+  };
 
   // The second press of a double tap on Save lands on the backdrop of the closing sheet.
   const dismissLayer = (): void => {
@@ -52,9 +58,9 @@ const ModalLayer = ({
   return (
     <Modal
       isVisible={isPresented}
-      onModalShow={onOpened}
+      onModalShow={handleOpened}
       onModalHide={overlay.handleHidden}
-      onBackdropPress={dismissLayer}
+      onBackdropPress={isOpening ? undefined : dismissLayer}
       onBackButtonPress={dismissLayer}
       {...ANIMATIONS[position]}
       animationInTiming={ENTER_DURATION_MS}
@@ -81,6 +87,10 @@ const ModalLayer = ({
           <ParentLayerContext value={layer}>{children}</ParentLayerContext>
         </MaxFontScaleContext>
       </KeyboardAvoidingView>
+      {/* Takes the second press of a double tap, which would hit a moving control. */}
+      {isOpening && (
+        <View collapsable={false} style={StyleSheet.absoluteFill} />
+      )}
       {/* The modal keeps its children past `onModalHide`, where this host would swallow a toast. */}
       {!layer.isClosing && (
         <ToastHost position="top" topMargin={SHEET_HEADER_CLEARANCE} />
