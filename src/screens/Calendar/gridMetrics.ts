@@ -77,8 +77,7 @@ export const getWeekMetrics = (
   laneCount: number,
   axis: TimeAxis,
 ): WeekMetrics => {
-  const gridFontScale = Math.min(fontScale, MAX_GRID_FONT_SCALE);
-  const dateWidth = DATE_COLUMN_WIDTH * gridFontScale;
+  const dateWidth = DATE_COLUMN_WIDTH * fontScale;
   const hasLaneNames = laneCount > (isWide ? 1 : MAX_UNNAMED_LANE_COUNT);
   const laneLabelWidth = hasLaneNames
     ? Math.min(width * LANE_NAME_WIDTH_FRACTION, MAX_LANE_NAME_WIDTH)
@@ -88,7 +87,7 @@ export const getWeekMetrics = (
     toAxisOffset(axis.endMinute, axis);
   const fittingRowHeight = Math.max(
     Math.floor(viewportHeight / DAYS_PER_WEEK),
-    MIN_TOUCH_SIZE * gridFontScale + 2 * WEEK_ROW_PADDING,
+    MIN_TOUCH_SIZE * fontScale + 2 * WEEK_ROW_PADDING,
   );
   return {
     axis,
@@ -98,12 +97,12 @@ export const getWeekMetrics = (
     minuteWidth,
     tickMinutes: listTickMinutes(
       axis,
-      (MIN_TICK_SPACING * gridFontScale) / minuteWidth,
+      (MIN_TICK_SPACING * fontScale) / minuteWidth,
     ).filter(
       minute =>
         axis.nightLength === 0 ||
         toAxisOffset(minute, axis) * minuteWidth >=
-          NIGHT_ICON_CLEARANCE * gridFontScale,
+          NIGHT_ICON_CLEARANCE * fontScale,
     ),
     rowHeight: Math.max(
       fittingRowHeight,
